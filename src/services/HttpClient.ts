@@ -1,0 +1,17 @@
+export type HttpRequest = {
+  url: string;
+  timeoutMs: number;
+  /** Value of the Authorization header. */
+  authorization?: string;
+};
+
+export type ConnectionFailureReason = 'timeout' | 'network' | 'certificate';
+
+export type HttpResult =
+  | { type: 'response'; httpStatus: number; authenticateHeader: string | null }
+  | { type: 'failure'; reason: ConnectionFailureReason };
+
+export type HttpClient = {
+  /** Sends no cookies, follows no redirect, bypasses the cache and discards the body. Never rejects. */
+  sendGetRequest: (request: HttpRequest) => Promise<HttpResult>;
+};

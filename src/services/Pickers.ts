@@ -1,0 +1,7 @@
+export type PickedFile = { uri: string; fileName: string; sizeBytes: number };
+
+/** Each picker resolves to null when the user cancels. */
+export type Pickers = {
+  pickPhoto: () => Promise<PickedFile | null>;
+  pickDocument: (mimeTypes: string[]) => Promise<PickedFile | null>;
+};

@@ -1,0 +1,40 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Biometrics } from './Biometrics';
+import type { Bluetooth } from './Bluetooth';
+import type { Camera } from './Camera';
+import type { Diagnostics } from './Diagnostics';
+import type { Files } from './Files';
+import type { HttpClient } from './HttpClient';
+import type { ImageProcessor } from './ImageProcessor';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { Links } from './Links';
+import type { Maps } from './Maps';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { Pickers } from './Pickers';
+import type { Printer } from './Printer';
+import type { RandomSource } from './RandomSource';
+import type { SecureStore } from './SecureStore';
+import type { Sharing } from './Sharing';
+import type { WebViewComponent } from './WebView';
+
+/** Every device capability that has a fake. An entry point creates this object and passes it to `App`. */
+export type Services = {
+  storage: KeyValueStorage;
+  secureStore: SecureStore;
+  biometrics: Biometrics;
+  random: RandomSource;
+  bluetooth: Bluetooth;
+  network: NetworkMonitor;
+  lifecycle: AppLifecycle;
+  http: HttpClient;
+  links: Links;
+  files: Files;
+  pickers: Pickers;
+  imageProcessor: ImageProcessor;
+  sharing: Sharing;
+  printer: Printer;
+  diagnostics: Diagnostics;
+  camera: Camera;
+  maps: Maps;
+  WebView: WebViewComponent;
+};

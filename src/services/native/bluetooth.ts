@@ -1,0 +1,5 @@
+import type { Bluetooth } from '../Bluetooth';
+
+export function createNativeBluetooth(): Bluetooth {
+  return {};
+}

@@ -1,0 +1,43 @@
+import type { Services } from '../Services';
+import { createNativeAppLifecycle } from './appLifecycle';
+import { createNativeBiometrics } from './biometrics';
+import { createNativeBluetooth } from './bluetooth';
+import { createNativeCamera } from './camera';
+import { createNativeDiagnostics } from './diagnostics';
+import { createNativeFiles } from './files';
+import { createNativeHttpClient } from './httpClient';
+import { createNativeImageProcessor } from './imageProcessor';
+import { createNativeKeyValueStorage } from './keyValueStorage';
+import { createNativeLinks } from './links';
+import { createNativeMaps } from './maps';
+import { NativeWebView } from './NativeWebView';
+import { createNativeNetworkMonitor } from './networkMonitor';
+import { createNativePickers } from './pickers';
+import { createNativePrinter } from './printer';
+import { createNativeRandomSource } from './randomSource';
+import { createNativeSecureStore } from './secureStore';
+import { createNativeSharing } from './sharing';
+
+export function createNativeServices(): Services {
+  const storage = createNativeKeyValueStorage('walkdown');
+  return {
+    storage,
+    secureStore: createNativeSecureStore(),
+    biometrics: createNativeBiometrics(),
+    random: createNativeRandomSource(),
+    bluetooth: createNativeBluetooth(),
+    network: createNativeNetworkMonitor(),
+    lifecycle: createNativeAppLifecycle(),
+    http: createNativeHttpClient(),
+    links: createNativeLinks(),
+    files: createNativeFiles(),
+    pickers: createNativePickers(),
+    imageProcessor: createNativeImageProcessor(),
+    sharing: createNativeSharing(),
+    printer: createNativePrinter(),
+    diagnostics: createNativeDiagnostics(storage),
+    camera: createNativeCamera(),
+    maps: createNativeMaps(),
+    WebView: NativeWebView,
+  };
+}

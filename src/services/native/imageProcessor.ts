@@ -1,0 +1,5 @@
+import type { ImageProcessor } from '../ImageProcessor';
+
+export function createNativeImageProcessor(): ImageProcessor {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Maps } from '../Maps';
+
+export function createNativeMaps(): Maps {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Printer } from '../Printer';
+
+export function createNativePrinter(): Printer {
+  return {};
+}

@@ -1,0 +1,19 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { Sharing } from '../Sharing';
+
+export function createNativeSharing(): Sharing {
+  return {
+    shareText: async (text) => {
+      await Share.share({ message: text });
+    },
+    shareTextFile: async ({ fileName, mimeType, content }) => {
+      const file = new File(Paths.cache, fileName);
+      file.create({ overwrite: true });
+      file.write(content);
+      await shareAsync(file.uri, { mimeType });
+    },
+  };
+}
