@@ -1,0 +1,37 @@
+import { type ReactNode, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppContent } from '@/AppContent';
+import { BiometricKindProvider } from '@/contexts/BiometricKindContext';
+import { ColorSchemeProvider } from '@/contexts/ColorSchemeContext';
+import { LocaleProvider } from '@/contexts/LocaleContext';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { StoreContext } from '@/contexts/StoreContext';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import type { Services } from '@/services/Services';
+import { createStore } from '@/store/createStore';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [store] = useState(() => createStore(services));
+  const areFontsReady = useAppFonts();
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreContext value={store}>
+              <ColorSchemeProvider>
+                <LocaleProvider>
+                  <BiometricKindProvider>{areFontsReady && <AppContent />}</BiometricKindProvider>
+                </LocaleProvider>
+              </ColorSchemeProvider>
+            </StoreContext>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

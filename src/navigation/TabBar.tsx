@@ -1,0 +1,62 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Server from 'lucide-react-native/icons/server';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BarButton } from '@/components/ui/BarButton';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { sizes, spacing } from '@/constants/tokens';
+import { useBiometricKind } from '@/contexts/BiometricKindContext';
+import { usePalette } from '@/contexts/ColorSchemeContext';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useFormFactor } from '@/hooks/useFormFactor';
+
+const RAIL_WIDTH = 96;
+
+/** A bottom bar on a phone and a side rail on a tablet. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useLocale();
+  const palette = usePalette();
+  const { isTablet } = useFormFactor();
+  const { biometricIcon } = useBiometricKind();
+  const focusedRouteName = state.routes[state.index]?.name;
+  if (focusedRouteName === 'Viewer') return null;
+
+  const tabs = [
+    { routeName: 'Home', icon: House, label: t('tabs.home') },
+    { routeName: 'MultiWindow', icon: LayoutGrid, label: t('tabs.multiWindow') },
+    { routeName: 'Stations', icon: biometricIcon, label: t('tabs.stations') },
+    { routeName: 'Systems', icon: Server, label: t('tabs.systems') },
+    { routeName: 'Settings', icon: Settings, label: t('tabs.settings') },
+  ];
+  const buttons = tabs
+    .filter(({ routeName }) => state.routeNames.includes(routeName))
+    .map(({ routeName, icon, label }) => (
+      <BarButton
+        key={routeName}
+        role="tab"
+        variant={isTablet ? 'rail' : 'bar'}
+        icon={icon}
+        label={label}
+        isSelected={routeName === focusedRouteName}
+        onPress={() => navigation.navigate(routeName)}
+      />
+    ));
+
+  if (!isTablet) return <BottomBar role="tablist">{buttons}</BottomBar>;
+  return (
+    <View
+      role="tablist"
+      style={[styles.rail, { backgroundColor: palette.background, paddingTop: insets.top + sizes.row + spacing.sm }]}
+    >
+      {buttons}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: RAIL_WIDTH, paddingLeft: spacing.sm, gap: spacing.md },
+});
