@@ -1,0 +1,7 @@
+import type { Printer } from '@/services/Printer';
+
+export type FakePrinter = Printer;
+
+export function createFakePrinter(): FakePrinter {
+  return {};
+}
