@@ -15,5 +15,6 @@ export function createNativeSharing(): Sharing {
       file.write(content);
       await shareAsync(file.uri, { mimeType });
     },
+    sharePdf: (uri) => shareAsync(uri, { mimeType: 'application/pdf' }),
   };
 }
