@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
 import { OPERATOR_ACCOUNT } from './fixtures/accounts';
-import { METRO_PORT } from './ports';
+import { METRO_PORT, SCADA_PORT } from './ports';
+import { startScadaServer } from './scada-server/startScadaServer';
 
 // Without these, the Expo CLI contacts Expo's servers, advertises over Bonjour and downloads DevTools.
 const OFFLINE_ENVIRONMENT = {
@@ -16,6 +17,8 @@ const OFFLINE_ENVIRONMENT = {
 async function startDevEnvironment(): Promise<void> {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 
+  await startScadaServer({ host: isLan ? '0.0.0.0' : '127.0.0.1', port: SCADA_PORT });
+
   const metroArguments = ['start', __dirname, '--dev-client', isLan ? '--lan' : '--localhost', `--port=${METRO_PORT}`];
   const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...metroArguments], {
     env: { ...process.env, ...OFFLINE_ENVIRONMENT },
@@ -25,6 +28,7 @@ async function startDevEnvironment(): Promise<void> {
   process.on('SIGTERM', () => metro.kill());
 
   console.log(`\nPreview       http://localhost:${METRO_PORT}`);
+  console.log(`SCADA server  http://localhost:${SCADA_PORT}/scada (in the preview: https://plant-a.local/scada)`);
   console.log(`Test login    ${OPERATOR_ACCOUNT.username} / ${OPERATOR_ACCOUNT.password}\n`);
 }
 

@@ -1,0 +1,3 @@
+svg {
+  display: block;
+}

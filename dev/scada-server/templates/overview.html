@@ -1,0 +1,1 @@
+<section class="screen-links">{{links}}</section>

@@ -1,0 +1,4 @@
+<section class="panel">
+  <h2>Process value</h2>
+  <b data-value="62.0"></b>
+</section>
