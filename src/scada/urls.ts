@@ -39,7 +39,32 @@ export function extractBookmarkPath(address: SystemAddress, url: string): string
   const { pathname, search, hash } = new URL(url);
   const prefix = new URL(resolveBookmarkUrl(address, '')).pathname;
   if (!`${pathname}/`.startsWith(prefix)) return null;
-  return `${pathname.slice(prefix.length)}${search}${hash}`;
+
+  const path = `${pathname.slice(prefix.length)}${search}${hash}`;
+  // `resolveBookmarkUrl` drops leading slashes, so a dot segment preserves an empty first segment.
+  return path.startsWith('/') ? `./${path}` : path;
+}
+
+/**
+ * The stored form of a relative `path`: percent-encoded, with forward slashes and resolved dot segments.
+ * Returns null if `path` leaves the virtual folder.
+ */
+export function normalizeBookmarkPath(address: SystemAddress, path: string): string | null {
+  return extractBookmarkPath(address, resolveBookmarkUrl(address, path));
+}
+
+function decodeVisibleCharacters(escapes: string): string {
+  try {
+    const text = decodeURIComponent(escapes);
+    return /[\p{C}\p{Z}]/u.test(text) ? escapes : text;
+  } catch {
+    return escapes;
+  }
+}
+
+/** Decodes inner spaces and visible non-ASCII characters for display. The result normalizes to `path` again. */
+export function formatBookmarkPath(path: string): string {
+  return path.replace(/(?:%[89A-F][\dA-F])+/g, decodeVisibleCharacters).replace(/(?!^)%20(?!$)/g, ' ');
 }
 
 /** Compares two URLs after parsing, so a default port or an unescaped space makes no difference. */

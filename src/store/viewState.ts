@@ -11,3 +11,13 @@ export function recordRecentBookmark(store: Store, bookmarkId: string): void {
   const otherIds = store.getData().viewState.recentBookmarkIds.filter((id) => id !== bookmarkId);
   updateViewState(store, { recentBookmarkIds: [bookmarkId, ...otherIds].slice(0, MAX_RECENT_BOOKMARK_COUNT) });
 }
+
+/** A `groupId` of null stands for "Ungrouped". */
+export function toggleGroupCollapsed(store: Store, groupId: string | null): void {
+  const { collapsedGroupIds } = store.getData().viewState;
+  updateViewState(store, {
+    collapsedGroupIds: collapsedGroupIds.includes(groupId)
+      ? collapsedGroupIds.filter((id) => id !== groupId)
+      : [...collapsedGroupIds, groupId],
+  });
+}
