@@ -4,6 +4,11 @@ import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
 import type { DevEnvironment } from '../DevEnvironment';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { fetchFromDevServer } from './fetchFromDevServer';
+import { connectDownloads, connectFileInput } from './fileDialogs';
+import { IframeWebView } from './IframeWebView';
+
+const BIOMETRIC_PROMPT_DURATION_MS = 600;
 
 declare global {
   /** Lets the browser console and Playwright operate the fakes. */
@@ -22,6 +27,12 @@ export function createBrowserEnvironment(): DevEnvironment {
   LogBox.ignoreLogs(['BackHandler is not supported on web']);
 
   const services = createFakeServices(disk);
+  services.WebView = IframeWebView;
+  services.http.handleRequest = fetchFromDevServer;
+  services.biometrics.promptDurationMs = BIOMETRIC_PROMPT_DURATION_MS;
+  connectFileInput(services);
+  connectDownloads(services);
+
   globalThis.fakes = services;
   return { services, fakes: services, disk };
 }
