@@ -1,7 +1,0 @@
-import type { Camera } from '@/services/Camera';
-
-export type FakeCamera = Camera;
-
-export function createFakeCamera(): FakeCamera {
-  return {};
-}
