@@ -3,6 +3,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { OverlayFrame, type OverlayPresentation } from '@/components/ui/OverlayFrame';
 
+import { useIsAppLocked } from './AppLockContext';
 import { useRequiredContext } from './useRequiredContext';
 
 export type OverlayOptions = {
@@ -18,6 +19,7 @@ export type OverlayOptions = {
 type Overlays = {
   openOverlay: (options: OverlayOptions) => void;
   closeAllOverlays: () => void;
+  hasOpenOverlay: () => boolean;
 };
 
 type OpenOverlay = { id: number; options: OverlayOptions; content: ReactNode; closeOverlay: () => void };
@@ -32,6 +34,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const [stack, setStack] = useState<OpenOverlay[]>([]);
   const openOverlays = useRef(new Map<number, OpenOverlay>());
   const nextId = useRef(0);
+  const isAppLocked = useIsAppLocked();
   const topOverlay = stack.at(-1);
 
   const overlays = useMemo<Overlays>(
@@ -47,6 +50,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
         openOverlays.current.set(id, { id, options, content: options.renderContent(closeOverlay), closeOverlay });
         setStack([...openOverlays.current.values()]);
       },
+      hasOpenOverlay: () => openOverlays.current.size > 0,
       closeAllOverlays: () => {
         for (const { closeOverlay } of openOverlays.current.values()) closeOverlay();
       },
@@ -55,13 +59,13 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   );
 
   useEffect(() => {
-    if (!topOverlay) return undefined;
+    if (!topOverlay || isAppLocked) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       topOverlay.closeOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, [topOverlay]);
+  }, [topOverlay, isAppLocked]);
 
   return (
     <OverlayContext value={overlays}>

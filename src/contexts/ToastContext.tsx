@@ -1,5 +1,4 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { ToastView, type ToastViewProps } from '@/components/ui/ToastView';
 
@@ -16,7 +15,6 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);

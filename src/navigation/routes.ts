@@ -16,7 +16,7 @@ export type TabParamList = {
   Home: undefined;
   MultiWindow: undefined;
   Stations: undefined;
-  Systems: undefined;
+  Systems: { savedSystemId?: string } | undefined;
   Settings: undefined;
   Viewer: ViewerParams;
 };

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 
 import { spacing } from '@/constants/tokens';
 
-type RecyclingListProps<Item> = FlashListProps<Item> & { paddingBottom?: number };
+type RecyclingListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>>; paddingBottom?: number };
 
 /** The list for every collection that can grow long. It mounts only the visible rows. */
 export function RecyclingList<Item>({ paddingBottom = spacing.lg, ...props }: RecyclingListProps<Item>): ReactNode {

@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '@/constants/tokens';
 
@@ -10,9 +10,13 @@ import { readableColumn } from './readableColumn';
 const CARET_TO_KEYBOARD_DISTANCE = sizes.button + 2 * spacing.md + sizes.row;
 
 /** The scrolling body of a screen, at a readable width. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children }: PropsWithChildren): ReactNode {
+export function ScrollContent({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<KeyboardAwareScrollViewRef> }>): ReactNode {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={CARET_TO_KEYBOARD_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

@@ -22,9 +22,9 @@ export function TextPromptContent(props: TextPromptOptions & { onClose: () => vo
   const { t } = useLocale();
   const [text, setText] = useState(initialValue);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const result = schema.safeParse(text);
 
-  async function handleSubmit(): Promise<void> {
+  async function submitText(submittedText: string): Promise<void> {
+    const result = schema.safeParse(submittedText);
     setWasSubmitted(true);
     if (result.success && (await onSubmit(result.data))) onClose();
   }
@@ -37,13 +37,14 @@ export function TextPromptContent(props: TextPromptOptions & { onClose: () => vo
         returnKeyType="done"
         submitBehavior="submit"
         value={text}
-        error={wasSubmitted ? result.error?.issues[0]?.message : undefined}
+        error={wasSubmitted ? schema.safeParse(text).error?.issues[0]?.message : undefined}
         onChangeText={setText}
-        onSubmitEditing={handleSubmit}
+        // A keyboard-wedge scanner sends its characters and Enter in one burst, so `text` can be a render behind.
+        onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
       />
       <ButtonRow>
         <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
-        <Button label={submitLabel} onPress={handleSubmit} />
+        <Button label={submitLabel} onPress={() => submitText(text)} />
       </ButtonRow>
     </>
   );

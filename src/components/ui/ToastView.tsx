@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getFloatingShadow } from '@/constants/palettes';
 import { ANIMATION_DURATION_MS, radius, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ export type ToastViewProps = { tone: 'success' | 'danger'; message: string };
 export function ToastView({ tone, message }: ToastViewProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useAnnouncement(message);
 
   return (
     <Animated.View
