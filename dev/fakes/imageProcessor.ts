@@ -1,9 +1,44 @@
-import type { ImageProcessor } from '@/services/ImageProcessor';
+import type { ImageProcessor, Size } from '@/services/ImageProcessor';
 
+import { canvasImageProcessor } from '../browser/canvasImageProcessor';
 import type { FakeFiles } from './files';
 
-export type FakeImageProcessor = ImageProcessor;
+export type FakeImage = Size & {
+  /** The EXIF orientation swaps width and height. */
+  isRotated?: boolean;
+};
 
-export function createFakeImageProcessor(_files: FakeFiles): FakeImageProcessor {
-  return {};
+export type FakeImageProcessor = ImageProcessor & {
+  /** Decodable files by URI. A data URI, which the browser's picker returns, is decoded by the browser. */
+  images: Map<string, FakeImage>;
+  /** While true, `convertImage` does not complete. */
+  isPaused: boolean;
+  resumeConversion: () => void;
+};
+
+export function createFakeImageProcessor(_files?: FakeFiles): FakeImageProcessor {
+  function getImage(uri: string): FakeImage {
+    const image = processor.images.get(uri);
+    if (!image) throw new Error(`Failed to decode the file at uri ${uri}`);
+    return image;
+  }
+
+  const processor: FakeImageProcessor = {
+    images: new Map(),
+    isPaused: false,
+    resumeConversion: () => {},
+    measureImage: async (uri) => (uri.startsWith('data:') ? canvasImageProcessor.measureImage(uri) : getImage(uri)),
+    convertImage: async (uri, options) => {
+      if (processor.isPaused) {
+        await new Promise<void>((resolve) => {
+          processor.resumeConversion = resolve;
+        });
+      }
+      if (uri.startsWith('data:')) return canvasImageProcessor.convertImage(uri, options);
+      const { width, height, isRotated } = getImage(uri);
+      const outputSize = options.getOutputSize(isRotated ? { width: height, height: width } : { width, height });
+      return { ...outputSize, format: options.format, base64: btoa(uri) };
+    },
+  };
+  return processor;
 }

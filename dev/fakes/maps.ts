@@ -1,7 +1,24 @@
-import type { Maps } from '@/services/Maps';
+import { createElement } from 'react';
 
-export type FakeMaps = Maps;
+import type { Maps, MapViewProps } from '@/services/Maps';
+
+import { FakeMapView } from './map/FakeMapView';
+
+export type FakeMaps = Maps & {
+  /** The props of the map that was rendered last. */
+  lastProps: MapViewProps | null;
+};
 
 export function createFakeMaps(): FakeMaps {
-  return {};
+  const cachedTileKeys = new Set<string>();
+  const maps: FakeMaps = {
+    isAvailable: true,
+    lastProps: null,
+    MapView: (props) => {
+      if (!maps.isAvailable) throw new Error('MapView was mounted without a Google Maps API key');
+      maps.lastProps = props;
+      return createElement(FakeMapView, { ...props, cachedTileKeys });
+    },
+  };
+  return maps;
 }

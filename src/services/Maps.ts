@@ -1,1 +1,46 @@
-export type Maps = object;
+import type { ComponentType, Ref } from 'react';
+
+import type { ColorScheme } from '@/constants/palettes';
+
+export type MapPosition = { lat: number; lng: number };
+
+/** A center and the spans around it, in degrees. */
+export type MapRegion = MapPosition & { latSpan: number; lngSpan: number };
+
+export type MapMarker = {
+  id: string;
+  position: MapPosition;
+  /** Read by screen readers. */
+  label: string;
+  opacity?: number;
+  onPress?: () => void;
+};
+
+export type TileSource = {
+  urlTemplate: string;
+  /** Viewed tiles are stored here as z/x/y, whichever server they came from. */
+  cachePath: string;
+  /** Draws cached tiles only. */
+  isOffline: boolean;
+};
+
+export type MapViewHandle = { showRegion: (region: MapRegion) => void };
+
+export type MapViewProps = {
+  ref?: Ref<MapViewHandle>;
+  /** Read on mount only. Without it, the device chooses the region. */
+  initialRegion?: MapRegion;
+  markers: MapMarker[];
+  markerColor: string;
+  colorScheme: ColorScheme;
+  /** null selects the device's default map. */
+  tileSource: TileSource | null;
+  /** Not called for a press on a marker. */
+  onPress: (position: MapPosition) => void;
+};
+
+export type Maps = {
+  /** False in an Android build without a Google Maps key, where mounting `MapView` crashes the app. */
+  isAvailable: boolean;
+  MapView: ComponentType<MapViewProps>;
+};

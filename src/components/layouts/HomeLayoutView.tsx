@@ -1,5 +1,98 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Factory from 'lucide-react-native/icons/factory';
+import List from 'lucide-react-native/icons/list';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
+import { FloatingToolbar } from '@/components/ui/FloatingToolbar';
+import { IconButton } from '@/components/ui/IconButton';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useStoreValue } from '@/contexts/StoreContext';
+import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
+import { useLayoutPicker } from '@/hooks/useLayoutPicker';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { usePinChooser } from '@/hooks/usePinChooser';
+import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
+import { useTrySave } from '@/hooks/useTrySave';
+import { getPinnedBookmarks } from '@/layouts/pins';
+import { getSelectedLayout } from '@/store/layouts';
+import type { Layout } from '@/store/schemas/layout';
+import { updateViewState } from '@/store/viewState';
+
+import { LayoutCanvas } from './LayoutCanvas';
+import { LayoutSwitcher } from './LayoutSwitcher';
 
 export function HomeLayoutView(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const layout = useStoreValue(getSelectedLayout);
+  const showLayoutPicker = useLayoutPicker();
+  const trySave = useTrySave();
+  const { t } = useLocale();
+
+  function selectLayout(selectedLayoutId: string): void {
+    void trySave((store) => updateViewState(store, { selectedLayoutId }));
+  }
+
+  function editLayout(layoutId: string): void {
+    selectLayout(layoutId);
+    navigation.navigate('LayoutEditor', { layoutId });
+  }
+
+  function chooseLayout(): void {
+    showLayoutPicker({ selectedLayoutId: layout?.id, onSelect: selectLayout, onImport: editLayout });
+  }
+
+  if (layout) return <SelectedLayout layout={layout} onSwitch={chooseLayout} onEdit={() => editLayout(layout.id)} />;
+
+  return (
+    <View style={styles.emptyState}>
+      <StateMessage icon={Factory} title={t('layouts.empty.title')} message={t('layouts.empty.message')}>
+        <Button label={t('layouts.add')} variant="secondary" onPress={chooseLayout} />
+      </StateMessage>
+    </View>
+  );
 }
+
+type SelectedLayoutProps = { layout: Layout; onSwitch: () => void; onEdit: () => void };
+
+function SelectedLayout({ layout, onSwitch, onEdit }: SelectedLayoutProps): ReactNode {
+  const { openBookmark } = useOpenScreen();
+  const { t } = useLocale();
+  const showBookmarkPicker = useBookmarkPicker();
+  const handleClusterPress = usePinChooser(openBookmark);
+  const allBookmarks = useSortedBookmarks();
+  const bookmarks = useMemo(() => getPinnedBookmarks(allBookmarks, layout.id), [allBookmarks, layout.id]);
+
+  return (
+    <>
+      {bookmarks.length === 0 && (
+        <Banner tone="accent" shape="bar" icon={MapPin} title={t('layouts.noPins.title')}>
+          <Button label={t('layouts.noPins.action')} size="compact" onPress={onEdit} />
+        </Banner>
+      )}
+      <View style={styles.fill}>
+        <LayoutCanvas layout={layout} pins={bookmarks} onClusterPress={handleClusterPress} />
+        <LayoutSwitcher name={layout.name} onPress={onSwitch} />
+        {bookmarks.length > 0 && (
+          <FloatingToolbar corner="topRight">
+            <IconButton
+              icon={List}
+              label={t('layouts.listPins')}
+              onPress={() => showBookmarkPicker({ title: layout.name, bookmarks, onSelect: openBookmark })}
+            />
+          </FloatingToolbar>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  emptyState: { flex: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import MapIcon from 'lucide-react-native/icons/map';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
+import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
+import { isLocated } from '@/map/positions';
+
+import { BookmarkMap } from './BookmarkMap';
+import { MapUnavailableList } from './MapUnavailableList';
 
 export function HomeMapView(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { maps } = useServices();
+  const { t } = useLocale();
+  const showBookmarkPicker = useBookmarkPicker();
+  const bookmarks = useSortedBookmarks();
+  const locatedBookmarks = useMemo(() => bookmarks.filter(isLocated), [bookmarks]);
+
+  if (!maps.isAvailable) return <MapUnavailableList bookmarks={locatedBookmarks} />;
+  if (locatedBookmarks.length > 0) return <BookmarkMap bookmarks={locatedBookmarks} />;
+
+  function chooseBookmark(): void {
+    showBookmarkPicker({
+      title: t('map.empty.chooseBookmark'),
+      onSelect: ({ id }) => navigation.navigate('BookmarkEditor', { bookmarkId: id }),
+    });
+  }
+
+  const action =
+    bookmarks.length > 0
+      ? { label: t('map.empty.chooseBookmark'), onPress: chooseBookmark }
+      : { label: t('layouts.editor.addBookmark'), onPress: () => navigation.navigate('BookmarkEditor', {}) };
+
+  return (
+    <View style={styles.emptyState}>
+      <StateMessage icon={MapIcon} title={t('map.empty.title')} message={t('map.empty.message')}>
+        <Button {...action} variant="secondary" />
+      </StateMessage>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { flex: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

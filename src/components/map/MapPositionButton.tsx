@@ -1,8 +1,47 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
-type MapPosition = { lat: number; lng: number };
+import { Button } from '@/components/ui/Button';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useOverlays } from '@/contexts/OverlayContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { MapPosition } from '@/services/Maps';
+
+import { MapPositionPicker } from './MapPositionPicker';
+
 type MapPositionButtonProps = { position: MapPosition | null; onChange: (position: MapPosition) => void };
 
-export function MapPositionButton(_props: MapPositionButtonProps): ReactNode {
-  return null;
+/** Renders nothing in a build without a map. */
+export function MapPositionButton({ position, onChange }: MapPositionButtonProps): ReactNode {
+  const { maps } = useServices();
+  const { openOverlay } = useOverlays();
+  const { t } = useLocale();
+  if (!maps.isAvailable) return null;
+
+  function choosePosition(): void {
+    openOverlay({
+      presentation: 'fullSheet',
+      title: t('map.position.choose'),
+      subtitle: t('map.position.instruction'),
+      renderContent: (closeOverlay) => (
+        <MapPositionPicker
+          initialPosition={position}
+          onConfirm={(newPosition) => {
+            closeOverlay();
+            onChange(newPosition);
+          }}
+        />
+      ),
+    });
+  }
+
+  return (
+    <Button
+      label={t('map.position.choose')}
+      icon={MapPin}
+      variant="secondary"
+      size="compact"
+      onPress={choosePosition}
+    />
+  );
 }

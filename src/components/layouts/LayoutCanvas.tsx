@@ -1,0 +1,67 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { usePalette } from '@/contexts/ColorSchemeContext';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useLayoutActions } from '@/hooks/useLayoutActions';
+import { useViewSize } from '@/hooks/useViewSize';
+import type { Pin } from '@/layouts/clusterPins';
+
+import { type LayoutImageProps, ZoomableImage } from './ZoomableImage';
+
+/** Fills its parent with a layout's image and pins, or with a placeholder if the file is missing or unreadable. */
+export function LayoutCanvas<Item extends Pin>(props: LayoutImageProps<Item>): ReactNode {
+  const { layout } = props;
+  const { files } = useServices();
+  const { replaceImage } = useLayoutActions();
+  const { viewSize, handleLayout } = useViewSize();
+  const { t } = useLocale();
+  const palette = usePalette();
+  const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
+  const uri = useMemo(() => files.resolveImageUri(layout.imageUri), [files, layout]);
+  const isMissing = uri === null || uri === unreadableUri;
+
+  return (
+    <View
+      testID="layout-canvas"
+      onLayout={handleLayout}
+      style={[styles.canvas, { backgroundColor: palette.surface, borderColor: palette.border }]}
+    >
+      {isMissing && (
+        <StateMessage
+          icon={ImageOff}
+          tone="warning"
+          size="compact"
+          title={t('layouts.missingImage.title')}
+          message={t('layouts.missingImage.message')}
+        >
+          <Button
+            label={t('layouts.missingImage.action')}
+            variant="secondary"
+            onPress={() => replaceImage(layout)}
+            style={styles.importButton}
+          />
+        </StateMessage>
+      )}
+      {!isMissing && viewSize && (
+        <ZoomableImage
+          // The library keeps its translation when its bounds change, which can leave the image off screen.
+          key={`${layout.imageUri} ${viewSize.width}`}
+          {...props}
+          uri={uri}
+          viewSize={viewSize}
+          onError={() => setUnreadableUri(uri)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, borderTopWidth: 1, overflow: 'hidden' },
+  importButton: { alignSelf: 'center' },
+});

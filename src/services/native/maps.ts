@@ -1,5 +1,0 @@
-import type { Maps } from '../Maps';
-
-export function createNativeMaps(): Maps {
-  return {};
-}
