@@ -10,7 +10,7 @@ import type { MapViewProps } from '@/services/Maps';
 import { fitCamera, getVisibleTiles, panCamera, type TileCoordinates, toMapPosition, toViewPoint } from './projection';
 import { getFakeTileUri } from './tileSource';
 
-const DEFAULT_REGION = { lat: 49.4967, lng: 8.4595, latSpan: 0.014, lngSpan: 0.014 };
+const DEFAULT_REGION = { lat: 49.4824, lng: 8.4595, latSpan: 0.014, lngSpan: 0.014 };
 // Jest reports no layout.
 const DEFAULT_VIEW_SIZE = { width: 390, height: 600 };
 const MARKER_SIZE = 48;
