@@ -28,7 +28,8 @@ function classifyInvalidJson(text: string): ParseFailure {
   if (text.includes(FORMAT_NAME.split('').join('\0'))) return { status: 'wrong_encoding' };
   if (text !== '' && !text.includes(`"${FORMAT_NAME}"`)) return { status: 'unrelated' };
   // The brace that closes the whole document is not indented, unlike that of a record.
-  return { status: /[\n\]]\}$/.test(text.slice(-2)) ? 'invalid_syntax' : 'truncated' };
+  const hasClosingBrace = text.includes('\n}') || text.endsWith(']}');
+  return { status: hasClosingBrace ? 'invalid_syntax' : 'truncated' };
 }
 
 function createRecordFailure(collections: unknown, violations: Violation[], t: Translate): ParseFailure {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeCodeValue } from '@/bookmarks/codes';
-import { MAX_CODE_LENGTH } from '@/constants/limits';
+import { createNewCodeValueSchema } from '@/bookmarks/codeValidation';
 import { MAX_IMAGE_DIMENSION } from '@/layouts/imageLimits';
 import { parseHost, parseVirtualFolder } from '@/scada/address';
 import { type Bookmark, bookmarkSchema } from '@/store/schemas/bookmark';
@@ -32,6 +31,13 @@ export type SetupFile = Pick<SetupData, 'groups' | 'codes' | 'paneSets'> & {
 // An id becomes part of deep links and storage keys.
 const idSchema = z.string().regex(/^[a-z\d][\w-]{0,63}$/i);
 const sortIndexSchema = z.int32().default(0);
+// Tools that rewrite JSON often convert a timestamp to local time. The store accepts only UTC.
+const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString())
+  .pipe(bookmarkSchema.shape.updatedAt);
 
 function createSystemSchema(t: Translate): z.ZodType<SystemEntry> {
   const { scheme, port, autoLogin } = systemSchema.shape;
@@ -56,7 +62,7 @@ function createSystemSchema(t: Translate): z.ZodType<SystemEntry> {
 }
 
 function createBookmarkSchema(t: Translate): z.ZodType<BookmarkEntry> {
-  const { groupId, lat, lng, layoutId, pinX, pinY, updatedAt } = bookmarkSchema.shape;
+  const { groupId, lat, lng, layoutId, pinX, pinY } = bookmarkSchema.shape;
   return z
     .strictObject({
       id: idSchema,
@@ -73,7 +79,7 @@ function createBookmarkSchema(t: Translate): z.ZodType<BookmarkEntry> {
       pinX: pinX.default(null),
       pinY: pinY.default(null),
       sortIndex: sortIndexSchema,
-      updatedAt: updatedAt.optional(),
+      updatedAt: timestampSchema.optional(),
     })
     .refine((entry) => areAllOrNoneNull(entry.lat, entry.lng), t('setup.issues.incompletePosition'))
     .refine((entry) => areAllOrNoneNull(entry.layoutId, entry.pinX, entry.pinY), t('setup.issues.incompletePin'));
@@ -87,11 +93,7 @@ function createCodeSchema(t: Translate): z.ZodType<BookmarkCode> {
   return z.strictObject({
     id: idSchema,
     bookmarkId: idSchema,
-    value: z
-      .string()
-      .overwrite(normalizeCodeValue)
-      .min(1, t('setup.issues.missing'))
-      .max(MAX_CODE_LENGTH, t('common.tooLong', { maxLength: MAX_CODE_LENGTH })),
+    value: createNewCodeValueSchema(t, []),
     format: bookmarkCodeSchema.shape.format.default('other'),
   });
 }

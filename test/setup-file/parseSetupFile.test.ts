@@ -44,6 +44,7 @@ describe('the file as a whole', () => {
     ['JSON null', 'unrelated', 'null'],
     ['an empty file', 'truncated', ''],
     ['a trailing comma', 'invalid_syntax', validText.replace('"Service"', '"Service",')],
+    ['text after the document', 'invalid_syntax', `${validText}\nSent from my phone`],
     ['a later format', 'newer_version', JSON.stringify({ ...validFile, formatVersion: 2, systems: {} })],
     ['UTF-16LE', 'wrong_encoding', Buffer.from(`\uFEFF${validText}`, 'utf16le').toString()],
     ['UTF-16BE', 'wrong_encoding', Buffer.from(validText, 'utf16le').swap16().toString()],
@@ -67,6 +68,7 @@ describe('a record', () => {
       { host: 'plant-a.local', virtualFolder: 'scada' },
     ],
     ['bookmarks', { title: ' Tank ', path: 'bilder\\kälte 1 ' }, { title: 'Tank', path: 'bilder/k%C3%A4lte%201' }],
+    ['bookmarks', { updatedAt: '2027-01-04 13:30:00.0000000+05:30' }, { updatedAt: '2027-01-04T08:00:00.000Z' }],
     ['codes', { value: ']C1P-101\r\n' }, { value: 'P-101' }],
   ])('of %s is normalized as in its editor', async (collectionName, changes, expectedFields) => {
     expect(await parseWithRecordChanges(collectionName, changes)).toMatchObject({
@@ -91,8 +93,8 @@ describe('a record', () => {
     ['bookmarks', 'updatedAt', '04.01.2027', 'Write the time like'],
     ['bookmarks', 'systemId', 'plant-b', 'isn’t in the file'],
     ['bookmarks', 'groupId', 'kpis', 'isn’t in the file'],
-    ['codes', 'value', ' ', 'is missing'],
-    ['codes', 'value', 'x'.repeat(513), 'at most 512 characters'],
+    ['codes', 'value', ' ', 'Enter'],
+    ['codes', 'value', 'x'.repeat(513), '512 characters'],
     ['codes', 'bookmarkId', 'pump', 'isn’t in the file'],
     ['paneSets', 'mode', 3, 'Allowed values: 1, 2, 4'],
     ['paneSets', 'bookmarkIds', ['boiler'], 'List four panes'],
