@@ -2,11 +2,13 @@ import type { Request, RequestHandler } from 'express';
 
 import type { Account } from '../fixtures/accounts';
 import type { Authenticator } from './authenticator';
-import { isPreviewRequest } from './isPreviewRequest';
 import { sendErrorPage } from './pages';
+import { getCookie, isPreviewRequest } from './requests';
 
 function parseCredentials(request: Request): Account | null {
-  const encodedCredentials = request.get('Authorization')?.match(/^Basic (.+)$/i)?.[1];
+  const encodedCredentials = isPreviewRequest(request)
+    ? getCookie(request, 'basic_credentials')
+    : request.get('Authorization')?.match(/^Basic (.+)$/i)?.[1];
   if (encodedCredentials === undefined) return null;
 
   const [username = '', ...passwordParts] = Buffer.from(encodedCredentials, 'base64').toString('utf8').split(':');
@@ -15,8 +17,7 @@ function parseCredentials(request: Request): Account | null {
 
 /** A web view cancels a challenge that it cannot answer, while a desktop browser shows its own dialog. */
 function wouldOpenBrowserDialog(request: Request): boolean {
-  const isFirstXhrAttempt = request.get('Sec-Fetch-Dest') === 'empty' && request.get('Authorization') === undefined;
-  return isPreviewRequest(request) && !isFirstXhrAttempt;
+  return isPreviewRequest(request) && request.get('Sec-Fetch-Dest') === 'iframe';
 }
 
 export function requireBasicAuthentication(authenticator: Authenticator): RequestHandler {

@@ -4,18 +4,15 @@ import { type CookieOptions, type Request, type RequestHandler, type Response, R
 import { z } from 'zod';
 
 import type { Authenticator } from './authenticator';
-import { isPreviewRequest } from './isPreviewRequest';
 import { renderTemplate, sendPage } from './pages';
+import { getCookie, isPreviewRequest } from './requests';
 
+const SESSION_COOKIE_NAME = 'scada_session';
 // A cross-site iframe receives no cookie without these attributes, and a phone on plain http none with them.
 const IFRAME_COOKIE_OPTIONS: CookieOptions = { sameSite: 'none', secure: true, partitioned: true };
 
 const credentialsSchema = z.object({ username: z.string(), password: z.string() });
 const returnPathSchema = z.string().startsWith('/').catch('/');
-
-function getSessionId(request: Request): string {
-  return request.get('Cookie')?.match(/(?:^|; )scada_session=([^;]+)/)?.[1] ?? '';
-}
 
 function sendLoginPage(response: Response, errorMessage = ''): void {
   sendPage(response, { title: 'Log in', content: renderTemplate('login', { errorMessage }) });
@@ -34,7 +31,7 @@ export function createFormLogin({ sessions, verifyCredentials }: Authenticator):
 
     const sessionId = randomUUID();
     sessions.set(`${request.baseUrl}/${sessionId}`, credentials.username);
-    response.cookie('scada_session', sessionId, {
+    response.cookie(SESSION_COOKIE_NAME, sessionId, {
       path: request.baseUrl,
       httpOnly: true,
       ...(isPreviewRequest(request) && IFRAME_COOKIE_OPTIONS),
@@ -47,7 +44,7 @@ export function createFormLogin({ sessions, verifyCredentials }: Authenticator):
       .get('/login', (_request, response) => sendLoginPage(response))
       .post('/login', urlencoded(), handleLogin),
     requireSession: (request, response, next) => {
-      response.locals.username = sessions.get(`${request.baseUrl}/${getSessionId(request)}`);
+      response.locals.username = sessions.get(`${request.baseUrl}/${getCookie(request, SESSION_COOKIE_NAME)}`);
       if (response.locals.username) next();
       else response.redirect(`${request.baseUrl}/login?returnPath=${encodeURIComponent(request.url)}`);
     },

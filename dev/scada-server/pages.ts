@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import type { Response } from 'express';
 
-import { isPreviewRequest } from './isPreviewRequest';
+import { isPreviewRequest } from './requests';
 
 /** Replaces each {{name}} in templates/<templateName>.html. `values` are HTML, so they must not hold request text. */
 export function renderTemplate(templateName: string, values: Record<string, string> = {}): string {

@@ -14,6 +14,17 @@
 
   window.addEventListener('hashchange', () => postToPreview({ type: 'url_changed' }));
 
+  // Chromium ignores the credential arguments in a cross-site iframe, so a cookie replaces its authentication cache.
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    open(method, url, isAsync = true, username, password) {
+      if (username) {
+        const credentials = btoa(String.fromCharCode(...new TextEncoder().encode(`${username}:${password}`)));
+        document.cookie = `basic_credentials=${credentials}; Path=/; SameSite=None; Secure; Partitioned`;
+      }
+      super.open(method, url, isAsync);
+    }
+  };
+
   // A phone's scroll bars take no width.
   document.documentElement.style.scrollbarWidth = 'none';
 

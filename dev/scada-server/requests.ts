@@ -4,3 +4,7 @@ import type { Request } from 'express';
 export function isPreviewRequest(request: Request): boolean {
   return request.hostname.endsWith('.localhost');
 }
+
+export function getCookie(request: Request, name: string): string | undefined {
+  return request.get('Cookie')?.match(`(?:^|; )${name}=([^;]+)`)?.[1];
+}
