@@ -27,12 +27,16 @@ export function createFakeSecureStore(disk: KeyValueStorage, biometrics: FakeBio
   return {
     plainEntries,
     protectedEntries,
-    readSecret: async (secretRef) => plainEntries.getString(secretRef) ?? null,
+    readSecret: async (secretRef) => {
+      assertValidRef(secretRef);
+      return plainEntries.getString(secretRef) ?? null;
+    },
     writeSecret: async (secretRef, value) => {
       assertValidRef(secretRef);
       plainEntries.setString(secretRef, value);
     },
     readProtectedSecret: async (secretRef) => {
+      assertValidRef(secretRef);
       const value = protectedEntries.getString(secretRef);
       if (value === undefined) return { status: 'missing' };
       const status = await showPrompt();
@@ -45,6 +49,7 @@ export function createFakeSecureStore(disk: KeyValueStorage, biometrics: FakeBio
       return { status };
     },
     deleteSecret: async (secretRef) => {
+      assertValidRef(secretRef);
       plainEntries.removeKey(secretRef);
       protectedEntries.removeKey(secretRef);
     },

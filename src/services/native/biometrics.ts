@@ -2,7 +2,16 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import { canUseBiometricAuthentication } from 'expo-secure-store';
 import { Platform } from 'react-native';
 
-import type { AuthenticationResult, BiometricAvailability, BiometricKind, Biometrics } from '../Biometrics';
+import type {
+  AuthenticationPrompt,
+  AuthenticationResult,
+  BiometricAvailability,
+  BiometricKind,
+  Biometrics,
+} from '../Biometrics';
+
+// On iOS, `not_enrolled` refers to biometrics only.
+const NO_SCREEN_LOCK_ERROR = Platform.OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
 
 async function getKind(): Promise<BiometricKind> {
   const types = await LocalAuthentication.supportedAuthenticationTypesAsync();
@@ -15,17 +24,22 @@ async function getAvailability(): Promise<BiometricAvailability> {
   if (canUseBiometricAuthentication()) return 'available';
   // On Android, the same combination means that only weak biometrics are enrolled.
   if (Platform.OS === 'ios' && (await LocalAuthentication.isEnrolledAsync())) return 'lockout';
-  return (await LocalAuthentication.hasHardwareAsync()) ? 'not_enrolled' : 'no_hardware';
+  // hasHardwareAsync is also false on iOS after the user has denied Face ID, which the device settings can undo.
+  const types = await LocalAuthentication.supportedAuthenticationTypesAsync();
+  return types.length > 0 ? 'not_enrolled' : 'no_hardware';
 }
 
-async function authenticateUser(promptMessage: string): Promise<AuthenticationResult> {
-  const securityLevel = await LocalAuthentication.getEnrolledLevelAsync();
-  if (securityLevel === LocalAuthentication.SecurityLevel.NONE) return 'no_screen_lock';
-
-  const result = await LocalAuthentication.authenticateAsync({ promptMessage });
-  if (result.success) return 'success';
-  if (result.error === 'lockout') return 'lockout';
-  return result.error.endsWith('_cancel') ? 'canceled' : 'failed';
+async function authenticateUser(prompt: AuthenticationPrompt): Promise<AuthenticationResult> {
+  try {
+    const result = await LocalAuthentication.authenticateAsync(prompt);
+    if (result.success) return 'success';
+    if (result.error === NO_SCREEN_LOCK_ERROR) return 'no_screen_lock';
+    if (result.error === 'lockout') return 'lockout';
+    return result.error.endsWith('_cancel') ? 'canceled' : 'failed';
+  } catch {
+    // Android rejects if the app has no activity to show the prompt in.
+    return 'failed';
+  }
 }
 
 export function createNativeBiometrics(): Biometrics {

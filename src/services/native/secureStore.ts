@@ -17,8 +17,12 @@ const FAILURE_PATTERNS: [RegExp, PromptFailure['status']][] = [
   [/Lockout/, 'lockout'],
   // iOS reports this after it has used up its own retries.
   [/Authentication failed\./, 'lockout'],
-  [/User canceled|Unknown error \(code|already in progress|User interaction is not allowed/, 'canceled'],
-  [/No biometrics|No hardware|Hardware not present|Hardware unavailable/, 'unavailable'],
+  [
+    /User canceled|Unknown error \(code|already in progress|not in the foreground|User interaction is not allowed/,
+    'canceled',
+  ],
+  [/No biometrics|No device credential|No hardware|Hardware not present|Hardware unavailable/, 'unavailable'],
+  [/An update is required|Biometric authentication (is unsupported|status is unknown)/, 'unavailable'],
 ];
 
 /** Rethrows an error that is not the outcome of a prompt. */
@@ -39,6 +43,18 @@ async function readProtectedSecret(secretRef: string, authenticationPrompt: stri
   }
 }
 
+/** iOS does not prompt when it creates an entry, so the entry is read back, and deleted unless that succeeds. */
+async function confirmNewEntry(secretRef: string, authenticationPrompt: string): Promise<ProtectedWriteResult> {
+  let isConfirmed = false;
+  try {
+    const { status } = await readProtectedSecret(secretRef, authenticationPrompt);
+    isConfirmed = status === 'success';
+    return { status: status === 'missing' ? 'unavailable' : status };
+  } finally {
+    if (!isConfirmed) await ExpoSecureStore.deleteItemAsync(secretRef, PROTECTED_OPTIONS);
+  }
+}
+
 async function writeProtectedSecret(
   secretRef: string,
   value: string,
@@ -47,14 +63,11 @@ async function writeProtectedSecret(
   try {
     await ExpoSecureStore.setItemAsync(secretRef, value, { ...PROTECTED_OPTIONS, authenticationPrompt });
   } catch (error) {
-    return toPromptFailure(error);
+    const failure = toPromptFailure(error);
+    // iOS has shown no prompt yet, so "Authentication failed." means that no passcode or biometrics are set up.
+    return Platform.OS === 'ios' && failure.status === 'lockout' ? { status: 'unavailable' } : failure;
   }
-  if (Platform.OS === 'android') return { status: 'success' };
-
-  // iOS does not prompt when it creates an entry, so the entry is read back.
-  const { status } = await readProtectedSecret(secretRef, authenticationPrompt);
-  if (status !== 'success') await ExpoSecureStore.deleteItemAsync(secretRef, PROTECTED_OPTIONS);
-  return { status: status === 'missing' ? 'unavailable' : status };
+  return Platform.OS === 'ios' ? confirmNewEntry(secretRef, authenticationPrompt) : { status: 'success' };
 }
 
 export function createNativeSecureStore(): SecureStore {
