@@ -3,8 +3,15 @@ import { observable, type ObservableReadable } from '@legendapp/state';
 import type { Services } from '@/services/Services';
 
 import { createIndexedSecureStore, type IndexedSecureStore } from './indexedSecureStore';
-import { loadAppData, type LoadStatus, preserveUnreadableData, saveAppData } from './persistence';
-import type { AppData } from './schemas/appData';
+import {
+  DATA_KEY,
+  loadAppData,
+  type LoadStatus,
+  preserveUnreadableData,
+  readPreservedData,
+  saveAppData,
+} from './persistence';
+import { type AppData, createEmptyAppData } from './schemas/appData';
 
 export type Store = {
   loadStatus: LoadStatus;
@@ -16,6 +23,10 @@ export type Store = {
    * Throws StorageWriteError and changes nothing if the write fails.
    */
   updateData: (getChanges: (data: AppData) => Partial<AppData>) => void;
+  /** The last stored value that could not be read, at this start or an earlier one. */
+  getUnreadableText: () => string | undefined;
+  /** Removes every key from the storage, and resets the data to that of a first run. Secrets are not affected. */
+  resetData: () => void;
 };
 
 export function createStore({ storage, secureStore }: Pick<Services, 'storage' | 'secureStore'>): Store {
@@ -34,6 +45,12 @@ export function createStore({ storage, secureStore }: Pick<Services, 'storage' |
       holdsUnreadableValue = false;
       saveAppData(storage, nextData);
       data$.set(nextData);
+    },
+    getUnreadableText: () => (holdsUnreadableValue ? storage.getString(DATA_KEY) : readPreservedData(storage)),
+    resetData: () => {
+      for (const key of storage.getAllKeys()) storage.removeKey(key);
+      holdsUnreadableValue = false;
+      data$.set(createEmptyAppData());
     },
   };
 }
