@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,10 +11,17 @@ import { LocaleProvider } from '@/contexts/LocaleContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { StoreContext } from '@/contexts/StoreContext';
 import { useAppFonts } from '@/hooks/useAppFonts';
+import { createAppExitMonitor } from '@/lock/createAppExitMonitor';
+import { trackSystemUiCalls } from '@/lock/trackSystemUiCalls';
 import type { Services } from '@/services/Services';
 import { createStore } from '@/store/createStore';
 
-export function App({ services }: { services: Services }): ReactNode {
+// The splash screen stays until the fonts have loaded. useAppStartup hides it.
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services: deviceServices }: { services: Services }): ReactNode {
+  const [exitMonitor] = useState(() => createAppExitMonitor(deviceServices.lifecycle));
+  const [services] = useState(() => trackSystemUiCalls(deviceServices, exitMonitor));
   const [store] = useState(() => createStore(services));
   const areFontsReady = useAppFonts();
 
@@ -25,7 +33,9 @@ export function App({ services }: { services: Services }): ReactNode {
             <StoreContext value={store}>
               <ColorSchemeProvider>
                 <LocaleProvider>
-                  <BiometricKindProvider>{areFontsReady && <AppContent />}</BiometricKindProvider>
+                  <BiometricKindProvider>
+                    {areFontsReady && <AppContent exitMonitor={exitMonitor} />}
+                  </BiometricKindProvider>
                 </LocaleProvider>
               </ColorSchemeProvider>
             </StoreContext>

@@ -1,23 +1,35 @@
 import type { ReactNode } from 'react';
 
+import { RecoveryBoundary } from '@/components/app/RecoveryBoundary';
 import { IncomingLinkHandler } from '@/components/links/IncomingLinkHandler';
+import { AppLockBoundary } from '@/components/lock/AppLockBoundary';
 import { OverlayProvider } from '@/contexts/OverlayContext';
 import { SystemLoginsProvider } from '@/contexts/SystemLoginsContext';
 import { ToastHost } from '@/contexts/ToastContext';
+import { useAppStartup } from '@/hooks/useAppStartup';
+import { useNativeAppearance } from '@/hooks/useNativeAppearance';
+import type { AppExitMonitor } from '@/lock/createAppExitMonitor';
 import { NavigationProvider } from '@/navigation/NavigationProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
-export function AppContent(): ReactNode {
+export function AppContent({ exitMonitor }: { exitMonitor: AppExitMonitor }): ReactNode {
+  useNativeAppearance();
+  useAppStartup();
+
   return (
-    <SystemLoginsProvider>
-      <NavigationProvider>
-        <ToastHost>
-          <OverlayProvider>
-            <RootNavigator />
-            <IncomingLinkHandler />
-          </OverlayProvider>
-        </ToastHost>
-      </NavigationProvider>
-    </SystemLoginsProvider>
+    <AppLockBoundary exitMonitor={exitMonitor}>
+      <ToastHost>
+        <RecoveryBoundary>
+          <SystemLoginsProvider>
+            <NavigationProvider>
+              <OverlayProvider>
+                <RootNavigator />
+                <IncomingLinkHandler />
+              </OverlayProvider>
+            </NavigationProvider>
+          </SystemLoginsProvider>
+        </RecoveryBoundary>
+      </ToastHost>
+    </AppLockBoundary>
   );
 }
