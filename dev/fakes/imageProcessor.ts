@@ -11,7 +11,7 @@ export type FakeImage = Size & {
 export type FakeImageProcessor = ImageProcessor & {
   /** Decodable files by URI. A data URI, which the browser's picker returns, is decoded by the browser. */
   images: Map<string, FakeImage>;
-  /** While true, `convertImage` does not complete. */
+  /** While true, `convertImage` waits for `resumeConversion`. */
   isPaused: boolean;
   resumeConversion: () => void;
 };

@@ -10,7 +10,7 @@ export type MapRegion = MapPosition & { latSpan: number; lngSpan: number };
 export type MapMarker = {
   id: string;
   position: MapPosition;
-  /** Read by screen readers. */
+  /** The accessibility label. Native markers do not reliably expose it, so a map also needs a list of its pins. */
   label: string;
   opacity?: number;
   onPress?: () => void;

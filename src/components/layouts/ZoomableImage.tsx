@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   ResumableZoom,
   type ResumableZoomRefType,
@@ -7,7 +7,6 @@ import {
   useTransformationState,
 } from 'react-native-zoom-toolkit';
 
-import { palettes } from '@/constants/palettes';
 import type { Pin, PinCluster } from '@/layouts/clusterPins';
 import {
   fitImageSize,
@@ -20,6 +19,7 @@ import {
 import type { Size } from '@/services/ImageProcessor';
 import type { Layout } from '@/store/schemas/layout';
 
+import { FullResolutionImage } from './FullResolutionImage';
 import { PinLayer, type PinProps } from './PinLayer';
 import { ZoomControls } from './ZoomControls';
 
@@ -87,17 +87,11 @@ export function ZoomableImage<Item extends Pin>(props: ZoomableImageProps<Item>)
         onTap={handleTap}
       >
         <View
+          testID="layout-content"
           onStartShouldSetResponderCapture={handleTouchStart}
           style={{ paddingHorizontal: margin.x, paddingVertical: margin.y }}
         >
-          <Image
-            alt={layout.name}
-            source={{ uri }}
-            // By default Android decodes a local file at the size of the view, which blurs it when zoomed.
-            resizeMethod="none"
-            onError={onError}
-            style={[styles.image, imageSize]}
-          />
+          <FullResolutionImage layout={layout} uri={uri} drawnSize={imageSize} onError={onError} />
           <PinLayer
             pins={pins}
             selectedPinId={selectedPinId}
@@ -113,8 +107,3 @@ export function ZoomableImage<Item extends Pin>(props: ZoomableImageProps<Item>)
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // CAD programs export black lines on a transparent background.
-  image: { backgroundColor: palettes.light.surface },
-});

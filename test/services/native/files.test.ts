@@ -1,0 +1,46 @@
+import { File, Paths } from 'expo-file-system';
+
+import { createNativeFiles } from '@/services/native/files';
+
+// jest-expo replaces the native module with the library's in-memory file system.
+const files = createNativeFiles();
+const BASE64 = 'iVBORw0KGgo=';
+
+beforeEach(() => files.deleteAllFiles());
+
+test('a written image can be read', async () => {
+  await files.writeImageBase64('plan.png', BASE64);
+
+  expect(await files.readImageBase64('plan.png')).toBe(BASE64);
+});
+
+test('resolveImageUri resolves a file name against the document directory', async () => {
+  await files.writeImageBase64('plan.png', BASE64);
+
+  expect(files.resolveImageUri('plan.png')).toBe(`${Paths.document.uri}images/plan.png`);
+});
+
+test('resolveImageUri returns null for a deleted image', async () => {
+  await files.writeImageBase64('plan.png', BASE64);
+
+  files.deleteImage('plan.png');
+
+  expect(files.resolveImageUri('plan.png')).toBeNull();
+});
+
+test('deleteImage ignores a missing file', () => {
+  expect(() => files.deleteImage('missing.png')).not.toThrow();
+});
+
+test('getTileCachePath returns a path without a scheme', () => {
+  expect(files.getTileCachePath()).toMatch(/^\/.+\/tiles\/?$/);
+});
+
+test('deleteAllFiles deletes images and the copies of picked files', async () => {
+  await files.writeImageBase64('plan.png', BASE64);
+  new File(Paths.cache, 'picked.json').write('{}');
+
+  files.deleteAllFiles();
+
+  expect([...Paths.document.list(), ...Paths.cache.list()]).toEqual([]);
+});
