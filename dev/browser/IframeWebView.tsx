@@ -45,7 +45,10 @@ export function IframeWebView({ ref, profileId, pageScript, delegate }: WebViewP
 
   const [driver] = useState<WebViewDriver>(() => ({
     loadUrl,
-    loadHtml: (_html, baseUrl) => loadUrl(new URL('/preview/blank', baseUrl).href),
+    loadHtml: (html, baseUrl) => {
+      const { title } = new DOMParser().parseFromString(html, 'text/html');
+      loadUrl(new URL(`/preview/blank?title=${encodeURIComponent(title)}`, baseUrl).href);
+    },
     runScript: (script) => {
       const sampleOrigin = iframeRef.current?.dataset.sampleOrigin;
       if (!sampleOrigin) return;

@@ -7,6 +7,7 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { fetchFromDevServer } from './fetchFromDevServer';
 import { connectDownloads, connectFileInput } from './fileDialogs';
 import { IframeWebView } from './IframeWebView';
+import { connectPrintDialog } from './printDialog';
 
 const BIOMETRIC_PROMPT_DURATION_MS = 600;
 
@@ -32,6 +33,7 @@ export function createBrowserEnvironment(): DevEnvironment {
   services.biometrics.promptDurationMs = BIOMETRIC_PROMPT_DURATION_MS;
   connectFileInput(services);
   connectDownloads(services);
+  connectPrintDialog(services);
 
   globalThis.fakes = services;
   return { services, fakes: services, disk };

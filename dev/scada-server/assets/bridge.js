@@ -25,6 +25,9 @@
     }
   };
 
+  // The empty document for `loadHtml` receives its title in the query.
+  document.title ||= new URLSearchParams(location.search).get('title');
+
   // A phone's scroll bars take no width.
   document.documentElement.style.scrollbarWidth = 'none';
 
