@@ -1,0 +1,62 @@
+import { findSearchRoots, type SearchRoot } from './dom';
+import { createViewportFitter } from './viewportFitter';
+
+const MIN_SCAN_INTERVAL_MS = 100;
+const MAX_SCAN_INTERVAL_MS = 10_000;
+
+export type StructureWatcher = {
+  getSearchRoots: () => SearchRoot[];
+  /** Scans the page if a scan is due. Returns true if the viewport changed. */
+  updateStructure: () => boolean;
+  /** Returns to short scan intervals. */
+  requestScan: () => void;
+};
+
+function countElements(roots: SearchRoot[]): number {
+  const documents = roots.filter((root): root is Document => root.nodeType === Node.DOCUMENT_NODE);
+  return documents.reduce((count, root) => count + (root.defaultView ? root.getElementsByTagName('*').length : 0), 0);
+}
+
+/**
+ * Runs the work that visits every element: finding frames and shadow roots, and fitting the viewport.
+ * The interval between scans doubles while the number of elements stays the same.
+ */
+export function createStructureWatcher(onDocumentFound: (pageDocument: Document) => void): StructureWatcher {
+  const fitter = createViewportFitter();
+  let roots: SearchRoot[] = [document];
+  let url = location.href;
+  let elementCount = 0;
+  let scanTime = 0;
+  let scanIntervalMs = 0;
+
+  function requestScan(): void {
+    scanIntervalMs = Math.min(scanIntervalMs, MIN_SCAN_INTERVAL_MS);
+  }
+
+  function detectChanges(): void {
+    const currentElementCount = countElements(roots);
+    if (url !== location.href) fitter.resetWidth();
+    if (url !== location.href || elementCount !== currentElementCount || fitter.isOutdated()) requestScan();
+    url = location.href;
+    elementCount = currentElementCount;
+  }
+
+  return {
+    getSearchRoots: () => roots,
+    requestScan,
+    updateStructure: () => {
+      if (document.readyState === 'loading') return false;
+      detectChanges();
+      if (Date.now() - scanTime < scanIntervalMs) return false;
+
+      roots = findSearchRoots(document);
+      for (const root of roots) onDocumentFound(root.ownerDocument ?? root);
+      const hasViewportChanged = fitter.fitContent(roots);
+      scanTime = Date.now();
+      scanIntervalMs = hasViewportChanged
+        ? 0
+        : Math.min(Math.max(2 * scanIntervalMs, MIN_SCAN_INTERVAL_MS), MAX_SCAN_INTERVAL_MS);
+      return hasViewportChanged;
+    },
+  };
+}
