@@ -4,7 +4,7 @@ import type { ConnectionFailureReason } from './HttpClient';
 
 /** The commands that the Viewer logic sends to a web view. */
 export type WebViewDriver = {
-  /** Loads a new document with a GET request, also if `url` differs from the current URL in the fragment only. */
+  /** Navigates with a GET request. Both platforms ignore a `url` that equals the current one. */
   loadUrl: (url: string) => void;
   /** Shows `html` under the origin of `baseUrl` without a network request. */
   loadHtml: (html: string, baseUrl: string) => void;

@@ -19,6 +19,6 @@ export function setLoginState(store: Store, systemId: string, loginState: System
   patchSystem(store, systemId, { loginState, ...(loginState === 'rejected' && failure) });
 }
 
-export function setUsesHttpAuthentication(store: Store, systemId: string, usesHttpAuthentication: boolean): void {
-  patchSystem(store, systemId, { usesHttpAuthentication });
+export function enableHttpAuthentication(store: Store, systemId: string): void {
+  patchSystem(store, systemId, { usesHttpAuthentication: true });
 }

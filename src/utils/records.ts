@@ -16,7 +16,7 @@ export function getRecord<Item extends Identifiable>(records: readonly Item[], i
 export function patchRecord<Item extends Identifiable>(
   records: readonly Item[],
   id: string,
-  changes: Partial<Item>,
+  changes: Partial<NoInfer<Item>>,
 ): Item[] {
   return records.map((record) => (record.id === id ? { ...record, ...changes } : record));
 }

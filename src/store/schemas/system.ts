@@ -19,7 +19,7 @@ export const systemSchema = z.object({
   statusUpdatedAt: z.iso.datetime().nullable(),
   /** Auto-login runs only while `ready`. `submitted` means that the outcome of a submission is unknown. */
   loginState: z.enum(['ready', 'submitted', 'rejected']),
-  /** Set once the server has accepted Basic or Digest credentials. */
+  /** Set once the server has sent a Basic or Digest challenge. */
   usesHttpAuthentication: z.boolean(),
   /** Names the system's web sessions. A new value discards them. */
   profileId: z.string().min(1),

@@ -1,0 +1,225 @@
+import { observable, type ObservableReadable } from '@legendapp/state';
+
+import type { Services } from '@/services/Services';
+import type { WebViewDelegate, WebViewDriver, WebViewEvent } from '@/services/WebView';
+import type { Store } from '@/store/createStore';
+import { recordSystemStatus } from '@/store/systemStatus';
+import { tryWrite } from '@/store/tryWrite';
+import { createEmitter, type Emitter } from '@/utils/emitter';
+
+import type { SessionLoginState } from '../login/formLogin';
+import type { SystemLogin } from '../login/systemLogins';
+import { getBaseUrl, getSystemOrigin, isSystemUrl } from '../urls';
+import { classifyNavigation } from './classifyNavigation';
+import { createContactCheck } from './contactCheck';
+import { startContactMonitor } from './contactMonitor';
+import { findBookmarkByUrl } from './findBookmarkByUrl';
+import { createPageChannel } from './pageChannel';
+import type { Credentials } from './pageProtocol';
+import { type LoginRequest, type ScreenLoad, startScreenLoad } from './screenLoad';
+import {
+  INITIAL_VIEWER_STATE,
+  type LoadFailure,
+  reduceViewerState,
+  type ViewerEvent,
+  type ViewerState,
+} from './viewerState';
+
+/** A page that terminates its process again within this time is not reloaded automatically. */
+const MIN_CRASH_INTERVAL_MS = 60_000;
+
+/** The OS suspends a hidden page and closes its connections. After this time, the page counts as stale. */
+const MAX_HIDDEN_DURATION_MS = 120_000;
+
+/** One web view and its login at one system. The Viewer and each pane have one. */
+export type ViewerSession = WebViewDelegate & {
+  state$: ObservableReadable<ViewerState>;
+  pageScript: string;
+  attachDriver: (driver: WebViewDriver | null) => void;
+  openUrl: (url: string, requestId: string) => void;
+  /** Requests the current URL with GET, so that a POST is never repeated. */
+  reloadPage: () => void;
+  goBack: () => void;
+  /** Logs in with the stored credentials at the user's request. */
+  confirmLogin: () => void;
+  /** Answers the HTTP challenge with credentials that are not stored. */
+  logInWith: (typedCredentials: Credentials) => void;
+  setVisible: (isVisible: boolean) => void;
+  /** Reports each URL that the page wants to open in another app. */
+  subscribeToExternalUrls: Emitter<string>['subscribe'];
+  disposeSession: () => void;
+};
+
+type ViewerSessionOptions = Pick<Services, 'http' | 'network'> & {
+  store: Store;
+  login: SystemLogin;
+};
+
+export function createViewerSession({ store, login, http, network }: ViewerSessionOptions): ViewerSession {
+  const system = login.getSystem();
+  const state$ = observable({ ...INITIAL_VIEWER_STATE });
+  const channel = createPageChannel(getSystemOrigin(system));
+  const checkContact = createContactCheck(http, channel, getBaseUrl(system));
+  const externalUrls = createEmitter<string>();
+  const session: SessionLoginState = { isHttpAuthenticated: false, watcher: null };
+  let load: ScreenLoad | null = null;
+  let loadController = new AbortController();
+  let stopContactMonitor: (() => void) | null = null;
+  let isVisible = true;
+  let lastContactAt: number | null = null;
+  let lastCrashAt = -Infinity;
+
+  function dispatch(event: ViewerEvent): void {
+    state$.set(reduceViewerState(state$.peek(), event));
+  }
+
+  function setContact(contact: ViewerState['contact']): void {
+    dispatch({ type: 'contact_changed', contact, lastContactAt });
+  }
+
+  // Any other URL can hold a command, so only the user may request it again.
+  function isCurrentUrlBookmarked(): boolean {
+    return findBookmarkByUrl(store.getData().bookmarks, system, state$.peek().history.at(-1) ?? '') !== undefined;
+  }
+
+  function handleContact(wasLost: boolean): void {
+    lastContactAt = Date.now();
+    if (state$.peek().contact === 'verifying') setContact('established');
+    if (wasLost && isCurrentUrlBookmarked()) loadCurrentUrl();
+  }
+
+  function updateContactMonitor(): void {
+    const { phase, failure, contact } = state$.peek();
+    const isNeeded = failure === null ? phase === 'loaded' : failure === 'offline' || failure === 'unreachable';
+    stopContactMonitor?.();
+    if (!isVisible || !isNeeded) return;
+
+    stopContactMonitor = startContactMonitor({
+      network,
+      checkContact,
+      isLostAtStart: contact === 'lost',
+      onContact: handleContact,
+      onLoss: () => setContact('lost'),
+    });
+  }
+
+  function abortLoad(): void {
+    load = null;
+    loadController.abort();
+    channel.abandonPage();
+    stopContactMonitor?.();
+  }
+
+  function handleLoaded(): void {
+    lastContactAt = Date.now();
+    dispatch({ type: 'phase_changed', phase: 'loaded' });
+    tryWrite(() => recordSystemStatus(store, system.id, 'reachable'));
+    updateContactMonitor();
+  }
+
+  function handleFailure(reportedFailure: LoadFailure): void {
+    const failure = reportedFailure === 'unreachable' && !network.isOnline() ? 'offline' : reportedFailure;
+    abortLoad();
+    session.watcher?.stopWatching();
+    dispatch({ type: 'load_failed', failure });
+    if (failure === 'unreachable' || failure === 'certificate') {
+      tryWrite(() => recordSystemStatus(store, system.id, 'unreachable'));
+    }
+    updateContactMonitor();
+  }
+
+  function loadCurrentUrl(loginRequest: LoginRequest = { isConfirmed: false }): void {
+    const url = state$.peek().history.at(-1);
+    if (url === undefined) return;
+
+    abortLoad();
+    loadController = new AbortController();
+    lastContactAt = null;
+    dispatch({ type: 'load_started' });
+    load = startScreenLoad({
+      ...loginRequest,
+      url,
+      channel,
+      login,
+      session,
+      dispatch,
+      signal: loadController.signal,
+      onLoaded: handleLoaded,
+      onFailure: handleFailure,
+    });
+  }
+
+  function recoverFromCrash(): void {
+    if (!isVisible || !isCurrentUrlBookmarked() || Date.now() - lastCrashAt < MIN_CRASH_INTERVAL_MS) return;
+    lastCrashAt = Date.now();
+    loadCurrentUrl();
+  }
+
+  function handleProcessTermination(): void {
+    // On iOS, the new web view also has a new, empty session.
+    session.isHttpAuthenticated = false;
+    channel.attachDriver(null);
+    handleFailure('crashed');
+    dispatch({ type: 'process_terminated' });
+    recoverFromCrash();
+  }
+
+  function handleWindowRequest(url: string): void {
+    if (isSystemUrl(system, url)) {
+      dispatch({ type: 'link_followed', url });
+      loadCurrentUrl();
+    } else if (['web', 'other_app'].includes(classifyNavigation(url))) {
+      externalUrls.emit(url);
+    }
+  }
+
+  function handleEvent(event: WebViewEvent): void {
+    if (event.type === 'process_terminated') handleProcessTermination();
+    else if (event.type !== 'window_requested') load?.handleEvent(event);
+    else if (isVisible && channel.isPageCurrent()) handleWindowRequest(event.url);
+  }
+
+  return {
+    state$,
+    pageScript: channel.pageScript,
+    attachDriver: channel.attachDriver,
+    subscribeToExternalUrls: externalUrls.subscribe,
+    handleEvent,
+    shouldStartLoad: (url) => {
+      const kind = classifyNavigation(url);
+      if (kind === 'other_app' && isVisible) externalUrls.emit(url);
+      return kind === 'web' || kind === 'engine';
+    },
+    openUrl: (url, requestId) => {
+      dispatch({ type: 'opened', url, requestId });
+      // A service worker could otherwise show a cached screen. Retry loads regardless of the network state.
+      if (network.isOnline()) return loadCurrentUrl();
+      setContact('lost');
+      handleFailure('offline');
+    },
+    reloadPage: () => loadCurrentUrl(),
+    goBack: () => {
+      dispatch({ type: 'went_back' });
+      loadCurrentUrl();
+    },
+    confirmLogin: () => {
+      if (state$.peek().loginStatus === 'logging_in') return;
+      // After a rejection, the page still shows the error of the earlier submission.
+      if (state$.peek().loginStatus === 'rejected' || !load?.confirmForm()) loadCurrentUrl({ isConfirmed: true });
+    },
+    logInWith: (typedCredentials) => loadCurrentUrl({ isConfirmed: true, typedCredentials }),
+    setVisible: (isNowVisible) => {
+      if (isNowVisible === isVisible) return;
+      isVisible = isNowVisible;
+      // The page stays dimmed from now until the first check after it is visible again.
+      setContact(lastContactAt !== null && Date.now() - lastContactAt > MAX_HIDDEN_DURATION_MS ? 'lost' : 'verifying');
+      updateContactMonitor();
+      if (state$.peek().failure === 'crashed') recoverFromCrash();
+    },
+    disposeSession: () => {
+      abortLoad();
+      session.watcher?.stopWatching();
+      login.releaseLogin();
+    },
+  };
+}
