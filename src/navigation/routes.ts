@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LabelScope } from '@/bookmarks/labels/selectLabels';
 import type { CodeInput } from '@/store/schemas/bookmarkCode';
 
 export type ViewerParams = {
@@ -22,8 +23,6 @@ export type TabParamList = {
 };
 
 export type BookmarkDraft = { systemId?: string; title?: string; path?: string; code?: CodeInput };
-
-export type LabelScope = { type: 'bookmark' | 'group' | 'system'; id: string };
 
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
