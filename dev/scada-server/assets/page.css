@@ -17,6 +17,7 @@
   --panel: #eaeced;
   --highlight: #f8f9f9;
   --equipment: #c6cacd;
+  --stopped: #8d9398;
   --border: #bcc1c5;
   --grid: #d3d6d9;
   --outline: #6b7177;
@@ -24,6 +25,7 @@
   --text: #23282d;
   --value: #16408c;
   --liquid: #8ea6cc;
+  --pale-liquid: #b3c1d8;
   --warning: #f0b429;
   --alarm: #b3261e;
 }
