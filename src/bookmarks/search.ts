@@ -3,6 +3,8 @@ import type { AppData } from '@/store/schemas/appData';
 import type { Bookmark } from '@/store/schemas/bookmark';
 import { indexRecords } from '@/utils/records';
 
+import { getCodeKey, normalizeCodeValue } from './codes';
+
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
@@ -24,7 +26,7 @@ function createSearchIndex({ bookmarks, groups, systems, codes }: SearchableData
   const systemsById = indexRecords(systems);
   const codeTextByBookmarkId = new Map<string, string>();
   for (const { bookmarkId, value } of codes) {
-    codeTextByBookmarkId.set(bookmarkId, `${codeTextByBookmarkId.get(bookmarkId) ?? ''} ${value}`);
+    codeTextByBookmarkId.set(bookmarkId, `${codeTextByBookmarkId.get(bookmarkId) ?? ''} ${getCodeKey(value)}`);
   }
 
   return bookmarks.map((bookmark) => {
@@ -48,7 +50,8 @@ export function createBookmarkSearch(data: SearchableData): (query: string) => B
   let searchIndex: SearchEntry[] | undefined;
 
   return (query) => {
-    const words = normalizeSearchText(query).match(/\S+/g);
+    // A keyboard-wedge scanner can type into the search field.
+    const words = normalizeSearchText(normalizeCodeValue(query)).match(/\S+/g);
     if (!words) return data.bookmarks;
 
     searchIndex ??= createSearchIndex(data);

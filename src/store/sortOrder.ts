@@ -1,4 +1,4 @@
-type SortableRecord = { id: string; sortIndex: number };
+export type SortableRecord = { id: string; sortIndex: number };
 
 export function sortRecords<Item extends SortableRecord>(records: readonly Item[]): Item[] {
   return [...records].sort((first, second) => first.sortIndex - second.sortIndex);
