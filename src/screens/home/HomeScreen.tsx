@@ -1,23 +1,34 @@
+import FolderCog from 'lucide-react-native/icons/folder-cog';
+import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { BookmarkRow } from '@/components/bookmarks/BookmarkRow';
 import { FirstRunMessage } from '@/components/home/FirstRunMessage';
+import { HomeListView } from '@/components/home/HomeListView';
 import { HomeViewControl } from '@/components/home/HomeViewControl';
+import { NoBookmarksMessage } from '@/components/home/NoBookmarksMessage';
+import { HomeLayoutView } from '@/components/layouts/HomeLayoutView';
+import { LayoutHeaderActions } from '@/components/layouts/LayoutHeaderActions';
+import { HomeMapView } from '@/components/map/HomeMapView';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { RecyclingList } from '@/components/ui/RecyclingList';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
+import { useFormFactor } from '@/hooks/useFormFactor';
 import { useHomeView } from '@/hooks/useHomeView';
-import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { TabRouteProps } from '@/navigation/routes';
+
+const VIEW_COMPONENTS = { list: HomeListView, map: HomeMapView, layout: HomeLayoutView };
+const MAX_INLINE_CONTROL_WIDTH = 380;
 
 export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
   const { t } = useLocale();
-  const { openBookmark } = useOpenScreen();
+  const { isTablet, isLandscape } = useFormFactor();
   const hasSystems = useStoreValue((data) => data.systems.length > 0);
-  const bookmarks = useStoreValue((data) => data.bookmarks);
+  const hasBookmarks = useStoreValue((data) => data.bookmarks.length > 0);
   const [view, setView] = useHomeView();
 
   if (!hasSystems) {
@@ -28,16 +39,43 @@ export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
     );
   }
 
-  return (
-    <TabScreen title={t('tabs.home')}>
+  const isWide = isTablet || isLandscape;
+  // A floating button would cover the buttons of the empty list, so Scan moves to the header.
+  const isEmptyList = view === 'list' && !hasBookmarks;
+  const Content = isEmptyList ? NoBookmarksMessage : VIEW_COMPONENTS[view];
+  const scanAction = { icon: ScanLine, label: t('home.scan'), onPress: () => navigation.navigate('Scanner') };
+  const addAction = {
+    icon: Plus,
+    label: t('home.addBookmark'),
+    onPress: () => navigation.navigate('BookmarkEditor', {}),
+  };
+
+  const viewControl = (
+    <View style={isWide ? styles.inlineControl : styles.stackedControl}>
       <HomeViewControl view={view} onChange={setView} />
-      {view === 'list' && (
-        <RecyclingList
-          data={bookmarks}
-          renderItem={({ item }) => <BookmarkRow bookmark={item} onPress={() => openBookmark(item)} />}
-        />
-      )}
-      <FloatingButton icon={ScanLine} label={t('home.scan')} onPress={() => navigation.navigate('Scanner')} />
+    </View>
+  );
+  const bookmarkActions = (
+    <>
+      <IconButton icon={FolderCog} label={t('home.manageGroups')} onPress={() => navigation.navigate('Groups')} />
+      <IconButton variant="accent" {...(isEmptyList ? scanAction : addAction)} />
+    </>
+  );
+
+  return (
+    <TabScreen
+      title={t('tabs.home')}
+      titleAccessory={isWide && viewControl}
+      actions={view === 'layout' ? <LayoutHeaderActions /> : bookmarkActions}
+    >
+      {!isWide && viewControl}
+      <Content />
+      {!isEmptyList && <FloatingButton {...scanAction} />}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedControl: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  inlineControl: { flex: 1, maxWidth: MAX_INLINE_CONTROL_WIDTH, marginHorizontal: spacing.lg },
+});
