@@ -4,6 +4,7 @@ import { RecoveryBoundary } from '@/components/app/RecoveryBoundary';
 import { IncomingLinkHandler } from '@/components/links/IncomingLinkHandler';
 import { AppLockBoundary } from '@/components/lock/AppLockBoundary';
 import { OverlayProvider } from '@/contexts/OverlayContext';
+import { StationsProvider } from '@/contexts/StationsContext';
 import { SystemLoginsProvider } from '@/contexts/SystemLoginsContext';
 import { ToastHost } from '@/contexts/ToastContext';
 import { useAppStartup } from '@/hooks/useAppStartup';
@@ -21,12 +22,14 @@ export function AppContent({ exitMonitor }: { exitMonitor: AppExitMonitor }): Re
       <ToastHost>
         <RecoveryBoundary>
           <SystemLoginsProvider>
-            <NavigationProvider>
-              <OverlayProvider>
-                <RootNavigator />
-                <IncomingLinkHandler />
-              </OverlayProvider>
-            </NavigationProvider>
+            <StationsProvider>
+              <NavigationProvider>
+                <OverlayProvider>
+                  <RootNavigator />
+                  <IncomingLinkHandler />
+                </OverlayProvider>
+              </NavigationProvider>
+            </StationsProvider>
           </SystemLoginsProvider>
         </RecoveryBoundary>
       </ToastHost>
