@@ -2,6 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { ReportProgress } from '@/utils/progress';
 
+import { useSingleFlight } from './useSingleFlight';
+
 /** `signal` is aborted when the component unmounts. */
 type Task = (reportProgress: ReportProgress, signal: AbortSignal) => Promise<void>;
 
@@ -25,15 +27,13 @@ export function useProgressTask(): ProgressTask {
   }
 
   async function runTask(task: Task): Promise<void> {
-    if (abortController.current) return;
     abortController.current = new AbortController();
     try {
       await task(reportProgress, abortController.current.signal);
     } finally {
-      abortController.current = null;
       setProgress(null);
     }
   }
 
-  return { progress, runTask };
+  return { progress, runTask: useSingleFlight(runTask) };
 }

@@ -1,16 +1,29 @@
 import type { Files } from '@/services/Files';
+import type { Bookmark } from '@/store/schemas/bookmark';
 import type { System } from '@/store/schemas/system';
 import type { ReportProgress } from '@/utils/progress';
 
-import { FORMAT_NAME, FORMAT_VERSION, MAX_FILE_SIZE_BYTES, REPLACEMENT_CHARACTER, type SetupData } from './format';
+import {
+  ABSOLUTE_PATH_PATTERN,
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MAX_FILE_SIZE_BYTES,
+  REPLACEMENT_CHARACTER,
+  type SetupData,
+} from './format';
 import { readLayoutImage } from './images';
-import type { LayoutEntry, SetupFile, SystemEntry } from './setupFileSchema';
+import type { BookmarkEntry, LayoutEntry, SetupFile, SystemEntry } from './setupFileSchema';
 
 type ExportResult = { status: 'exported'; text: string } | { status: 'too_large' };
 
 // The fields are listed, so that neither the login nor a field added later reaches the file.
 function toSystemEntry({ id, name, scheme, host, port, virtualFolder, autoLogin }: System): SystemEntry {
   return { id, name, scheme, host, port, virtualFolder, autoLogin };
+}
+
+// A relative path can start like a URL, for example behind a proxy. An import removes the dot segment again.
+function toBookmarkEntry(bookmark: Bookmark): BookmarkEntry {
+  return ABSOLUTE_PATH_PATTERN.test(bookmark.path) ? { ...bookmark, path: `./${bookmark.path}` } : bookmark;
 }
 
 /** Refuses to create a file that an import would refuse for its size. */
@@ -39,7 +52,7 @@ export async function exportSetup(
     formatVersion: FORMAT_VERSION,
     systems: data.systems.map(toSystemEntry),
     groups: data.groups,
-    bookmarks: data.bookmarks,
+    bookmarks: data.bookmarks.map(toBookmarkEntry),
     codes: data.codes,
     paneSets: data.paneSets,
     layouts,

@@ -9,6 +9,9 @@ export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1_000_000;
 /** What a UTF-8 decoder substitutes for the bytes of another encoding. */
 export const REPLACEMENT_CHARACTER = '\uFFFD';
 
+/** A path that starts with a slash or a scheme would be appended to the virtual folder and open a wrong page. */
+export const ABSOLUTE_PATH_PATTERN = /^([/\\]|\w+:\/\/)/;
+
 export const COLLECTION_NAMES = ['systems', 'groups', 'bookmarks', 'codes', 'layouts', 'paneSets'] as const;
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number];

@@ -12,7 +12,7 @@ import { type System, type SystemAddress, systemSchema } from '@/store/schemas/s
 import type { Translate } from '@/translations/createTranslator';
 import { createNameSchema } from '@/utils/createNameSchema';
 
-import { FORMAT_NAME, FORMAT_VERSION, type SetupData } from './format';
+import { ABSOLUTE_PATH_PATTERN, FORMAT_NAME, FORMAT_VERSION, type SetupData } from './format';
 import { getImageExtension } from './images';
 
 export type SystemEntry = SystemAddress & Pick<System, 'id' | 'name' | 'autoLogin'>;
@@ -71,7 +71,7 @@ function createBookmarkSchema(t: Translate): z.ZodType<BookmarkEntry> {
       path: z
         .string()
         .trim()
-        .refine((path) => !/^([/\\]|\w+:\/\/)/.test(path), t('setup.issues.absolutePath')),
+        .refine((path) => !ABSOLUTE_PATH_PATTERN.test(path), t('setup.issues.absolutePath')),
       groupId: groupId.default(null),
       lat: lat.default(null),
       lng: lng.default(null),
