@@ -1,6 +1,6 @@
-import type { Browser, Page, ViewportSize } from '@playwright/test';
+import type { Browser, ViewportSize } from '@playwright/test';
 
-import { createSystemLogins } from '@/scada/login/systemLogins';
+import { createSystemLogins, type SystemLogin } from '@/scada/login/systemLogins';
 import { resolveBookmarkUrl } from '@/scada/urls';
 import type { Credentials } from '@/scada/viewer/pageProtocol';
 import { getViewerDisplay, type ViewerDisplay } from '@/scada/viewer/viewerDisplay';
@@ -14,16 +14,17 @@ import { createFakeNetworkMonitor } from '../fakes/networkMonitor';
 import { createStoreFakes } from '../fakes/storeFakes';
 import { installData } from '../fixtures/installData';
 import { createSystem } from '../fixtures/records';
-import { openChromiumWebView } from './chromiumWebView';
+import { type ChromiumWebView, openChromiumWebView } from './chromiumWebView';
 import { createNodeHttpClient } from './nodeHttpClient';
 
 /** The app's Viewer logic on a Chromium page. */
-export type ChromiumViewer = {
-  page: Page;
+export type ChromiumViewer = ChromiumWebView & {
   session: ViewerSession;
   externalUrls: string[];
   openPath: (path: string) => void;
   getDisplay: () => ViewerDisplay;
+  /** How often this viewer has submitted the stored password. */
+  getSubmissionCount: () => number;
   /** The visible width in CSS pixels. */
   getViewportWidth: () => Promise<number>;
 };
@@ -35,6 +36,26 @@ export type ChromiumInstallation = {
   openViewer: (viewport?: ViewportSize) => Promise<ChromiumViewer>;
   closeViewers: () => Promise<void>;
 };
+
+function countSubmissions(login: SystemLogin): SystemLogin & { getSubmissionCount: () => number } {
+  let submissionCount = 0;
+  return {
+    ...login,
+    getSubmissionCount: () => submissionCount,
+    requestPermit: async (isConfirmed, signal) => {
+      const permit = await login.requestPermit(isConfirmed, signal);
+      if (typeof permit === 'string') return permit;
+      submissionCount += 1;
+      return {
+        ...permit,
+        recordOutcome: (outcome) => {
+          if (outcome === 'not_submitted') submissionCount -= 1;
+          permit.recordOutcome(outcome);
+        },
+      };
+    },
+  };
+}
 
 export async function createChromiumInstallation(
   browser: Browser,
@@ -48,27 +69,25 @@ export async function createChromiumInstallation(
 
   async function openViewer(viewport?: ViewportSize): Promise<ChromiumViewer> {
     const externalUrls: string[] = [];
+    const login = countSubmissions(logins.acquireLogin(system, system.name));
     const session = createViewerSession({
       store,
-      login: logins.acquireLogin(system, system.name),
+      login,
       http: createNodeHttpClient(),
       network: createFakeNetworkMonitor(),
     });
     session.subscribeToExternalUrls((url) => externalUrls.push(url));
-    const { page, driver } = await openChromiumWebView(
-      browser,
-      { pageScript: session.pageScript, delegate: session },
-      viewport,
-    );
-    session.attachDriver(driver);
+    const webView = await openChromiumWebView(browser, { pageScript: session.pageScript, delegate: session }, viewport);
+    session.attachDriver(webView.driver);
 
     const viewer: ChromiumViewer = {
-      page,
+      ...webView,
       session,
       externalUrls,
       openPath: (path) => session.openUrl(resolveBookmarkUrl(system, path), createId()),
       getDisplay: () => getViewerDisplay(session.state$.peek()),
-      getViewportWidth: () => page.evaluate(() => Math.round(visualViewport?.width ?? 0)),
+      getSubmissionCount: login.getSubmissionCount,
+      getViewportWidth: () => webView.page.evaluate(() => Math.round(visualViewport?.width ?? 0)),
     };
     viewers.push(viewer);
     return viewer;

@@ -6,7 +6,12 @@ export const PHONE_CONTEXT_OPTIONS = { viewport: { width: 390, height: 844 }, is
 
 const BINDING_NAME = 'postWebViewMessage';
 
-export type ChromiumWebView = { page: Page; driver: WebViewDriver };
+export type ChromiumWebView = {
+  page: Page;
+  driver: WebViewDriver;
+  /** Chromium evaluates nothing while a navigation waits for the server. */
+  stopLoading: () => Promise<unknown>;
+};
 
 type Delegate = WebViewProps['delegate'];
 
@@ -119,5 +124,5 @@ export async function openChromiumWebView(
     },
     runScript: (expression) => void cdp.send('Runtime.evaluate', { expression }).catch(ignoreError),
   };
-  return { page, driver };
+  return { page, driver, stopLoading: () => cdp.send('Page.stopLoading') };
 }

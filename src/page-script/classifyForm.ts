@@ -68,12 +68,6 @@ function hasLoginAutocomplete({ usernameField, passwordField }: CredentialForm):
   return /\b(username|email)\b.*\bcurrent-password\b/.test(tokens.join(' '));
 }
 
-function hasLoginEvidence(form: CredentialForm, context: Element): boolean {
-  if (form.submitControl?.labelKind === 'login' || hasLoginAddress(form) || hasLoginHeading(context)) return true;
-  // An electronic signature has the same attributes, so they count only if the form is the whole page.
-  return hasLoginAutocomplete(form) && context.localName === 'body';
-}
-
 function setsPassword({ passwordField, otherFields, submitControl }: CredentialForm): boolean {
   if (otherFields.some((field) => field.type === 'password')) return true;
   // Some login forms use new-password to turn off the browser's password manager.
@@ -94,6 +88,14 @@ function hasDoubtfulUsernameField({ usernameField: field }: CredentialForm): boo
   return getLabelText(field) !== '' || (!isSelect(field) && field.value !== '');
 }
 
+/** True if no <form> or dialog separates the elements from other fields and text, so they may be unrelated. */
+function isPartOfScreen({ root, hasContainer, otherFields, usernameField, passwordField }: CredentialForm): boolean {
+  if (hasContainer) return false;
+  const isSingleField = !usernameField || !passwordField;
+  if (isSingleField && root.localName === 'body') return true;
+  return !otherFields.every(isSelect) || getText(root).length > MAX_CONTEXT_TEXT_LENGTH;
+}
+
 export function classifyForm(form: CredentialForm): FormPurpose {
   if (setsPassword(form) || submitsToOtherOrigin(form) || form.submitControl?.labelKind === 'action') return 'other';
 
@@ -101,7 +103,10 @@ export function classifyForm(form: CredentialForm): FormPurpose {
   const text = `${getPrecedingHeadingText(context)} ${getText(context)}`;
   if (OTHER_PURPOSE_WORDING.test(text)) return 'other';
 
-  const hasEvidence = hasLoginEvidence(form, context);
-  if (DEVICE_WORDING.test(text)) return hasEvidence ? 'possible_login' : 'other';
-  return hasEvidence && !hasDoubtfulUsernameField(form) ? 'login' : 'possible_login';
+  const hasLoginWording =
+    form.submitControl?.labelKind === 'login' || hasLoginAddress(form) || hasLoginHeading(context);
+  if (DEVICE_WORDING.test(text)) return hasLoginWording ? 'possible_login' : 'other';
+  if (hasDoubtfulUsernameField(form) || isPartOfScreen(form)) return 'possible_login';
+  // An electronic signature has the same attributes, so they count only if the form is the whole page.
+  return hasLoginWording || (hasLoginAutocomplete(form) && context.localName === 'body') ? 'login' : 'possible_login';
 }

@@ -6,6 +6,8 @@ import { findSubmitControl, type SubmitControl } from './submitControl';
 export type CredentialForm = {
   /** The smallest element that contains the fields and the submit control. */
   root: Element;
+  /** Whether the fields are in a <form> or a dialog. */
+  hasContainer: boolean;
   usernameField: Field | null;
   passwordField: HTMLInputElement | null;
   submitControl: SubmitControl | null;
@@ -48,8 +50,9 @@ export function describeCredentialForm(lastField: Field): CredentialForm {
   const passwordField = lastField.type === 'password' ? (lastField as HTMLInputElement) : null;
   const usernameField = passwordField ? findUsernameField(passwordField, submitControl) : lastField;
   const root = findCommonAncestor(lastField, [usernameField, submitControl?.element]);
-  const fields = findFields(findCommonAncestor(lastField, [root, findContainer(lastField)]));
+  const container = findContainer(lastField);
+  const fields = findFields(findCommonAncestor(lastField, [root, container]));
   const otherFields = fields.filter((field) => field !== usernameField && field !== passwordField);
 
-  return { root, usernameField, passwordField, submitControl, otherFields };
+  return { root, hasContainer: container !== undefined, usernameField, passwordField, submitControl, otherFields };
 }

@@ -7,11 +7,18 @@ import { countFailureTexts, startSubmissionMonitor, type SubmissionMonitor } fro
 
 const MAX_TITLE_LENGTH = 200;
 
+/** A larger page that contains "login failed" is an event list. */
+const MAX_FAILURE_PAGE_ELEMENT_COUNT = 200;
+
 export type PageObserver = {
   inspectPage: () => { report: PageReport; form: LoginForm | null };
   /** Call directly before the click on the submit control of `form`. */
   observeSubmission: (form: LoginForm) => void;
 };
+
+function isFailurePage(): boolean {
+  return document.getElementsByTagName('*').length <= MAX_FAILURE_PAGE_ELEMENT_COUNT && countFailureTexts(document) > 0;
+}
 
 /** Calls `onReport` whenever the report of this document changes. */
 export function startPageObserver(onReport: (report: PageReport) => void): PageObserver {
@@ -27,7 +34,7 @@ export function startPageObserver(onReport: (report: PageReport) => void): PageO
     const isParsed = document.readyState !== 'loading';
     const roots = isParsed ? structure.getSearchRoots() : [];
     const form = findLoginForm(roots);
-    if (isParsed) hasFailureText ??= countFailureTexts(document) > 0;
+    if (isParsed) hasFailureText ??= isFailurePage();
 
     const report: PageReport = {
       documentId,

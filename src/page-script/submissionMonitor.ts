@@ -1,17 +1,21 @@
 import type { PageReport } from '@/scada/viewer/pageProtocol';
 
+import { getDescendants, getOwnText, isVisible } from './dom';
 import { LOGIN_FAILURE_WORDING, normalizeText } from './wording';
 
 /** A request that starts later than this after the click is not taken for the login request. */
 const REQUEST_WINDOW_MS = 1000;
 
+const MAX_MESSAGE_LENGTH = 500;
 const REFUSAL_STATUSES = [400, 401, 403];
 
 export type SubmissionMonitor = { getStatus: (hasLoginForm: boolean) => PageReport['submission'] };
 
 export function countFailureTexts(pageDocument: Document): number {
-  const text = normalizeText(pageDocument.body?.innerText ?? '');
-  return text.match(new RegExp(LOGIN_FAILURE_WORDING, 'g'))?.length ?? 0;
+  return getDescendants(pageDocument.documentElement).filter((element) => {
+    const text = getOwnText(element).trim();
+    return text.length < MAX_MESSAGE_LENGTH && LOGIN_FAILURE_WORDING.test(normalizeText(text)) && isVisible(element);
+  }).length;
 }
 
 /**

@@ -4,6 +4,7 @@ import { ACTION_LABEL, LOGIN_WORDING, NEUTRAL_LABEL, normalizeText, SECONDARY_LA
 
 const BUTTON_SELECTOR = 'button, input[type="submit"], input[type="button"], input[type="image"], [role="button"]';
 const STYLED_BUTTON_SELECTOR = 'a, [onclick], [tabindex], [class*="btn" i], [class*="button" i], [class*="submit" i]';
+const LINK_SELECTOR = 'a[href]:not([href=""]):not([href="#"]):not([href^="javascript:"])';
 
 type LabelKind = 'login' | 'neutral' | 'action' | 'secondary' | 'unknown';
 
@@ -24,7 +25,7 @@ function getLabelKind(label: string): LabelKind {
 }
 
 function isStyledAsButton(element: Element): boolean {
-  if (element.childElementCount > 0 || element.closest(`${BUTTON_SELECTOR}, label`)) return false;
+  if (element.childElementCount > 0 || element.closest(`${BUTTON_SELECTOR}, ${LINK_SELECTOR}, label`)) return false;
   return element.matches(STYLED_BUTTON_SELECTOR) || getComputedStyle(element).cursor === 'pointer';
 }
 

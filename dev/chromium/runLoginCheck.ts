@@ -1,0 +1,90 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
+import type { Browser } from '@playwright/test';
+
+import { DEFAULT_PORTS } from '@/scada/urls';
+import type { Credentials } from '@/scada/viewer/pageProtocol';
+import type { ViewerDisplay } from '@/scada/viewer/viewerDisplay';
+import type { System } from '@/store/schemas/system';
+
+import { type ChromiumViewer, createChromiumInstallation } from './chromiumViewer';
+
+/** Longer than the Viewer waits before it trusts an outcome, so that a late login form is seen too. */
+const STABLE_DURATION_MS = 3000;
+const POLL_INTERVAL_MS = 20;
+const CHECK_TIMEOUT_MS = 60_000;
+
+type LoginStatus = 'logged_in' | 'login_not_required' | 'confirmation_required' | 'auth_failed' | 'unreachable';
+
+/** The order of the keys is part of the command's output format. */
+export type LoginCheckResult = {
+  loginStatus: LoginStatus;
+  finalUrl: string;
+  submissionCount: number;
+  viewportWidth: number;
+  durationMs: number;
+};
+
+type LoginCheckOptions = { url: URL; credentials: Credentials; screenshotPath?: string };
+
+/** Resolves to the time of the last change, once the session's state has stopped changing. */
+async function waitUntilStable(viewer: ChromiumViewer): Promise<number> {
+  const deadline = Date.now() + CHECK_TIMEOUT_MS;
+  let changeTime = Date.now();
+  const unsubscribe = viewer.session.state$.onChange(() => {
+    changeTime = Date.now();
+  });
+  while (
+    Date.now() < deadline &&
+    (viewer.getDisplay().type === 'progress' || Date.now() - changeTime < STABLE_DURATION_MS)
+  ) {
+    await waitForTimeout(POLL_INTERVAL_MS);
+  }
+  unsubscribe();
+  return changeTime;
+}
+
+function getLoginStatus(display: ViewerDisplay, system: System, submissionCount: number): LoginStatus {
+  if (system.loginState === 'rejected') return 'auth_failed';
+  if (display.type === 'error' && display.error === 'no_access') return 'auth_failed';
+  if (display.type === 'error' && display.error.startsWith('http_login')) return 'confirmation_required';
+  if (display.type !== 'page') return 'unreachable';
+  if (display.loginNotice || system.loginState === 'submitted') return 'confirmation_required';
+  return submissionCount > 0 ? 'logged_in' : 'login_not_required';
+}
+
+/** Opens `url` as the app would open a bookmark of a new system. `display` is what the app would show. */
+export async function runLoginCheck(
+  browser: Browser,
+  { url, credentials, screenshotPath }: LoginCheckOptions,
+): Promise<{ result: LoginCheckResult; display: ViewerDisplay }> {
+  const scheme = url.protocol === 'https:' ? 'https' : 'http';
+  const address = {
+    scheme,
+    host: url.hostname,
+    port: Number(url.port || DEFAULT_PORTS[scheme]),
+    virtualFolder: '',
+  } as const;
+  const installation = await createChromiumInstallation(browser, address, credentials);
+  const viewer = await installation.openViewer();
+
+  const startTime = Date.now();
+  viewer.openPath(url.pathname + url.search + url.hash);
+  const endTime = await waitUntilStable(viewer);
+
+  const display = viewer.getDisplay();
+  const submissionCount = viewer.getSubmissionCount();
+  const finalUrl = viewer.session.state$.peek().page?.url ?? url.href;
+  viewer.session.disposeSession();
+  await viewer.stopLoading();
+  const result = {
+    loginStatus: getLoginStatus(display, installation.getSystem(), submissionCount),
+    finalUrl,
+    submissionCount,
+    viewportWidth: await viewer.getViewportWidth(),
+    durationMs: endTime - startTime,
+  };
+  if (screenshotPath) await viewer.page.screenshot({ path: screenshotPath });
+  await installation.closeViewers();
+  return { result, display };
+}
