@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createNewCodeValueSchema, getNewCodeError } from '@/bookmarks/codeValidation';
 import { createScanFilter } from '@/bookmarks/createScanFilter';
@@ -47,16 +48,19 @@ export function useCodeEntry(assignedCodes: CodeInput[], onAdd: (code: CodeInput
         isClosed = true;
       },
       renderContent: (closeOverlay) => (
-        <CodeScanner
-          onCodeDetected={(code) => {
-            if (scanFilter.acceptDetection(code.value, { isPaused: isClosed }) && tryAddScannedCode(code))
+        // The sheet is already inset, and a nested provider measures the insets from its own frame.
+        <SafeAreaProvider>
+          <CodeScanner
+            onCodeDetected={(code) => {
+              if (scanFilter.acceptDetection(code.value, { isPaused: isClosed }) && tryAddScannedCode(code))
+                closeOverlay();
+            }}
+            onTypeCode={() => {
               closeOverlay();
-          }}
-          onTypeCode={() => {
-            closeOverlay();
-            typeCode();
-          }}
-        />
+              typeCode();
+            }}
+          />
+        </SafeAreaProvider>
       ),
     });
   }
