@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createDeepLink, isDeepLink, parseDeepLink } from '@/bookmarks/deepLinks';
 
-import { pathArbitrary, PROPERTY_OPTIONS } from '../utils/linkArbitraries';
+import { pathArbitrary, PROPERTY_OPTIONS } from '../utils/pathArbitraries';
 
 test('a link round-trips any systemId and path', () => {
   const targetArbitrary = fc.record({ systemId: fc.string({ minLength: 1 }), path: pathArbitrary });

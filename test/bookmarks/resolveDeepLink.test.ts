@@ -6,7 +6,7 @@ import { normalizeBookmarkPath, resolveBookmarkUrl } from '@/scada/urls';
 import { createEmptyAppData } from '@/store/schemas/appData';
 
 import { createBookmark, createSystem } from '../../dev/fixtures/records';
-import { pathArbitrary, PROPERTY_OPTIONS } from '../utils/linkArbitraries';
+import { pathArbitrary, PROPERTY_OPTIONS } from '../utils/pathArbitraries';
 
 const system = createSystem();
 const bookmark = createBookmark({ path: 'screens/K%C3%BChler%201' });

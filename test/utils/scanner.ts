@@ -1,6 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-
-import { ViewerScreen } from '@/screens/viewer/ViewerScreen';
+import { act } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { pressControl } from './interactions';
@@ -18,9 +16,4 @@ export async function renderScanner(data, cameraState = {}) {
 /** Emits one camera frame with a QR code for each of `values`. */
 export async function emitCameraFrame({ camera }, ...values) {
   await act(async () => camera.emitFrame(values.map((value) => ({ value, format: 'qr' }))));
-}
-
-/** The route parameters of the Viewer, or undefined if it was never opened. */
-export function getViewerParams() {
-  return screen.UNSAFE_queryByType(ViewerScreen)?.props.route.params;
 }
