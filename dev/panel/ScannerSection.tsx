@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
 import { createDeepLink } from '@/bookmarks/deepLinks';
+import { BareInput } from '@/components/ui/BareInput';
 import { Button } from '@/components/ui/Button';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-import { TextField } from '@/components/ui/TextField';
 
 import type { FakeCamera } from '../fakes/camera';
 import type { FakeServices } from '../fakes/createFakeServices';
@@ -51,7 +52,9 @@ export function ScannerSection({ fakes: { camera, links } }: { fakes: FakeServic
         initialValue="one_match"
         onChange={(sampleName) => setValue(SAMPLE_VALUES[sampleName])}
       />
-      <TextField label="Code or link" kind="code" value={value} onChangeText={setValue} />
+      <FieldFrame label="Code or link">
+        <BareInput aria-label="Code or link" kind="code" value={value} onChangeText={setValue} />
+      </FieldFrame>
       <Button label="Show to the camera" variant="secondary" size="compact" onPress={() => showLabel(camera, value)} />
       <Button label="Send as a deep link" variant="secondary" size="compact" onPress={() => links.emitUrl(value)} />
     </>
