@@ -155,16 +155,10 @@ mark {
 
 .screen-links a {
   display: grid;
-  gap: 4px;
-  padding: 48px 28px;
-  color: var(--value);
-  font-size: 38px;
+  gap: 28px;
+  padding-bottom: 28px;
+  color: var(--text);
+  font-size: 32px;
   font-weight: 600;
   text-decoration: none;
-}
-
-.screen-links small {
-  color: var(--label);
-  font-size: 26px;
-  font-weight: 400;
 }

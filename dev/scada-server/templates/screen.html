@@ -6,7 +6,7 @@
     <time id="clock"></time>
   </header>
   <main>{{content}}</main>
-  <nav><a href="{{baseUrl}}/">Overview</a>{{tabs}}</nav>
+  <nav>{{tabs}}</nav>
 </div>
 <svg width="0" height="0" aria-hidden="true">
   <defs>
