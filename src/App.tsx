@@ -15,13 +15,17 @@ import { createAppExitMonitor } from '@/lock/createAppExitMonitor';
 import { trackSystemUiCalls } from '@/lock/trackSystemUiCalls';
 import type { Services } from '@/services/Services';
 import { createStore } from '@/store/createStore';
+import { deliverInitialUrlOnce } from '@/utils/deliverInitialUrlOnce';
 
 // The splash screen stays until the fonts have loaded. useAppStartup hides it.
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services: deviceServices }: { services: Services }): ReactNode {
   const [exitMonitor] = useState(() => createAppExitMonitor(deviceServices.lifecycle));
-  const [services] = useState(() => trackSystemUiCalls(deviceServices, exitMonitor));
+  const [services] = useState<Services>(() => ({
+    ...trackSystemUiCalls(deviceServices, exitMonitor),
+    links: deliverInitialUrlOnce(deviceServices.links),
+  }));
   const [store] = useState(() => createStore(services));
   const areFontsReady = useAppFonts();
 

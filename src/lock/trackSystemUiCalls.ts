@@ -4,10 +4,10 @@ import type { AppExitMonitor } from './createAppExitMonitor';
 
 /**
  * Returns a copy of `services` that reports each call that opens system UI, so that it does not trigger the app lock.
- * `links` is not tracked: the browser and the device settings are other apps.
+ * The browser and the device settings are other apps, so the calls that open them are not tracked.
  */
 export function trackSystemUiCalls(services: Services, exitMonitor: AppExitMonitor): Services {
-  const { biometrics, secureStore, pickers, sharing, printer, camera } = services;
+  const { biometrics, secureStore, pickers, sharing, printer, camera, bluetooth } = services;
   const { trackSystemUi, trackSystemUiLaunch } = exitMonitor;
 
   return {
@@ -32,5 +32,6 @@ export function trackSystemUiCalls(services: Services, exitMonitor: AppExitMonit
     },
     printer: { ...printer, printPdf: (uri) => trackSystemUiLaunch(() => printer.printPdf(uri)) },
     camera: { ...camera, requestPermission: () => trackSystemUi(() => camera.requestPermission()) },
+    bluetooth: { ...bluetooth, requestPermission: () => trackSystemUi(() => bluetooth.requestPermission()) },
   };
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
+import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
 import { useSupportFiles } from '@/hooks/useSupportFiles';
@@ -49,5 +50,5 @@ export function UnreadableDataScreen({ onContinue }: { onContinue: () => void })
 }
 
 const styles = StyleSheet.create({
-  note: { textAlign: 'center' },
+  note: { textAlign: 'center', paddingHorizontal: spacing.lg },
 });

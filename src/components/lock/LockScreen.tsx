@@ -7,13 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useInputBlocking } from '@/hooks/useInputBlocking';
 import type { LockState } from '@/lock/createAppLock';
 
 export function LockScreen({ lockState, onUnlock }: { lockState: LockState; onUnlock: () => void }): ReactNode {
   const { t } = useLocale();
   const { biometricKind, biometricIcon } = useBiometricKind();
-  const hasFailed = lockState === 'failed' || lockState === 'lockout';
+  const errorMessage = lockState === 'failed' || lockState === 'lockout' ? t(`lock.errors.${lockState}`) : undefined;
+  useAnnouncement(errorMessage);
   useInputBlocking();
 
   return (
@@ -29,9 +31,9 @@ export function LockScreen({ lockState, onUnlock }: { lockState: LockState; onUn
       ) : (
         <StateMessage
           icon={LockKeyhole}
-          tone={hasFailed ? 'warning' : 'accent'}
+          tone={errorMessage ? 'warning' : 'accent'}
           title={t('lock.title')}
-          message={t(hasFailed ? `lock.errors.${lockState}` : `lock.instruction.${biometricKind}`)}
+          message={errorMessage ?? t(`lock.instruction.${biometricKind}`)}
           actions={
             <Button
               label={t('lock.unlock')}

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, type ImageSourcePropType, StyleSheet, View } from 'react-native';
 
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { AppText } from '@/components/ui/AppText';
@@ -11,8 +11,11 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Tile } from '@/components/ui/Tile';
 import { APP_VERSION } from '@/constants/appVersion';
-import { spacing } from '@/constants/tokens';
+import { radius, spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
+
+const APP_ICON: ImageSourcePropType = require('../../../assets/icon.png');
+const APP_ICON_SIZE = 96;
 
 const PRIVACY_TOPICS = [
   { topic: 'account', icon: CloudOff },
@@ -27,6 +30,7 @@ export function AboutScreen(): ReactNode {
     <StackScreen title={t('settings.about.title')} dismissal="back">
       <ScrollContent>
         <View style={styles.header}>
+          <Image aria-hidden source={APP_ICON} style={styles.appIcon} />
           <AppText variant="title">{t('app.name')}</AppText>
           <AppText selectable variant="monoCaption" color="textMuted">
             {t('settings.about.version', { version: APP_VERSION })}
@@ -51,6 +55,7 @@ export function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  header: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
+  appIcon: { width: APP_ICON_SIZE, height: APP_ICON_SIZE, borderRadius: radius.sheet, marginBottom: spacing.md },
   description: { textAlign: 'center', marginTop: spacing.sm },
 });

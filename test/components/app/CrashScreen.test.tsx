@@ -1,15 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createDeepLink } from '@/bookmarks/deepLinks';
 import { DEFAULT_SETTINGS } from '@/store/schemas/settings';
 
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createSystem } from '../../../dev/fixtures/records';
 import { pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
+
+jest.useFakeTimers();
 
 const TITLE = 'Walkdown ran into a problem';
 
 /** The log screen reads the log while it renders, so an error there is a render error. */
-async function renderCrashedApp(settings = {}) {
-  const { services } = await renderApp({ data: { settings: { ...DEFAULT_SETTINGS, ...settings } } });
+async function causeRenderError(services) {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const readLog = jest.spyOn(services.diagnostics, 'readLog').mockImplementation(() => {
     throw new TypeError('Cannot load https://plant-a.local for operator1');
@@ -18,6 +22,11 @@ async function renderCrashedApp(settings = {}) {
   await pressControl('Diagnostics log');
   readLog.mockRestore();
   jest.mocked(console.error).mockRestore();
+}
+
+async function renderCrashedApp(settings = {}) {
+  const { services } = await renderApp({ data: { settings: { ...DEFAULT_SETTINGS, ...settings } } });
+  await causeRenderError(services);
   return services;
 }
 
@@ -47,6 +56,18 @@ test('Restart Walkdown returns to Home', async () => {
   await pressControl('Restart Walkdown');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('Restart Walkdown does not open the launch URL again', async () => {
+  const services = createFakeServices();
+  services.links.initialUrl = createDeepLink({ systemId: 'plant-a', path: 'screens/boiler' });
+  await renderApp({ services, data: { systems: [createSystem()] } });
+  await pressControl('Cancel');
+  await causeRenderError(services);
+
+  await pressControl('Restart Walkdown');
+
+  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
 });
 
 test('Share log shares a log that contains the crash', async () => {

@@ -4,6 +4,8 @@ import { createBookmark, createDeviceLink, createSystem } from '../../../dev/fix
 import { pressControl } from '../../utils/interactions';
 import { openSettings } from './openSettings';
 
+jest.useFakeTimers();
+
 const records = { systems: [createSystem()], bookmarks: [createBookmark()] };
 
 async function openConfirmation(extraRecords = {}) {
