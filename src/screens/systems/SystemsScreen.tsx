@@ -1,5 +1,95 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import Server from 'lucide-react-native/icons/server';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function SystemsScreen(): ReactNode {
-  return null;
+import { SystemCard } from '@/components/systems/SystemCard';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { RecyclingList } from '@/components/ui/RecyclingList';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { spacing } from '@/constants/tokens';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useStoreValue } from '@/contexts/StoreContext';
+import { useFormatAge } from '@/hooks/useFormatAge';
+import { useFormFactor } from '@/hooks/useFormFactor';
+import { useSystemActions } from '@/hooks/useSystemActions';
+import { useSystemTests } from '@/hooks/useSystemTests';
+import type { TabRouteProps } from '@/navigation/routes';
+import type { System } from '@/store/schemas/system';
+import { findRecord } from '@/utils/records';
+
+const CELL_PADDING = spacing.md / 2;
+
+export function SystemsScreen({ navigation, route }: TabRouteProps<'Systems'>): ReactNode {
+  const savedSystemId = route.params?.savedSystemId;
+  const systems = useStoreValue((data) => data.systems);
+  const { t } = useLocale();
+  const { columnCount } = useFormFactor();
+  const formatAge = useFormatAge();
+  const { getTestState, testSystem } = useSystemTests();
+  const showSystemActions = useSystemActions((system) => testSystem(system, { canPrompt: true }));
+  const list = useRef<FlashListRef<System>>(null);
+
+  const handleSavedSystem = useEffectEvent(() => {
+    navigation.setParams({ savedSystemId: undefined });
+    const system = findRecord(systems, savedSystemId);
+    if (!system) return;
+    list.current?.scrollToItem({ item: system, viewPosition: 0.5 });
+    if (system.status === 'untested') void testSystem(system, { canPrompt: false });
+  });
+
+  useEffect(() => {
+    if (savedSystemId !== undefined) handleSavedSystem();
+  }, [savedSystemId]);
+
+  function addSystem(): void {
+    navigation.navigate('SystemEditor', {});
+  }
+
+  if (systems.length === 0) {
+    return (
+      <TabScreen title={t('tabs.systems')}>
+        <StateMessage
+          icon={Server}
+          title={t('systems.empty.title')}
+          message={t('systems.empty.message')}
+          actions={<Button label={t('systems.add')} icon={Plus} onPress={addSystem} />}
+        />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('tabs.systems')}
+      actions={<IconButton icon={Plus} label={t('systems.add')} variant="accent" onPress={addSystem} />}
+    >
+      <RecyclingList
+        ref={list}
+        data={systems}
+        keyExtractor={({ id }) => id}
+        numColumns={columnCount}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: system }) => (
+          <View style={styles.cell}>
+            <SystemCard
+              system={system}
+              testState={getTestState(system)}
+              statusAge={system.statusUpdatedAt && formatAge(system.statusUpdatedAt)}
+              onPress={() => navigation.navigate('SystemEditor', { systemId: system.id })}
+              onShowActions={() => showSystemActions(system)}
+            />
+          </View>
+        )}
+      />
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.xs },
+  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: 2 * CELL_PADDING },
+});

@@ -1,9 +1,16 @@
 import { fetch } from 'expo/fetch';
 
-import type { HttpClient } from '../HttpClient';
+import type { ConnectionFailureReason, HttpClient } from '../HttpClient';
 
 // Android names the Java exception class. iOS has localized text only, matched here in English and German.
 const CERTIFICATE_ERROR_PATTERN = /javax\.net\.ssl|\b(SSL|TLS)[ -](error|Fehler)|certificate for|Zertifikat für/;
+// Android uses the same exception classes for a port that does not speak TLS and for a dropped connection.
+const TRANSPORT_ERROR_PATTERN = /Unable to parse TLS packet header|WRONG_VERSION_NUMBER|Connection (reset|closed)/i;
+
+function getFailureReason(error: unknown): ConnectionFailureReason {
+  const message = String(error);
+  return CERTIFICATE_ERROR_PATTERN.test(message) && !TRANSPORT_ERROR_PATTERN.test(message) ? 'certificate' : 'network';
+}
 
 export function createNativeHttpClient(): HttpClient {
   return {
@@ -22,7 +29,7 @@ export function createNativeHttpClient(): HttpClient {
         return { type: 'response', httpStatus: response.status, authenticateHeader };
       } catch (error) {
         if (controller.signal.aborted) return { type: 'failure', reason: 'timeout' };
-        return { type: 'failure', reason: CERTIFICATE_ERROR_PATTERN.test(String(error)) ? 'certificate' : 'network' };
+        return { type: 'failure', reason: getFailureReason(error) };
       } finally {
         clearTimeout(timer);
         // The body keeps downloading until the request is aborted.
