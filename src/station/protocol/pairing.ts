@@ -59,3 +59,8 @@ export function verifyReveal(reveal: Message<'pairingReveal'>, context: RevealCo
   const sharedSecret = deriveSharedSecret(ephemeralKeyPair.privateKey, reveal.stationEphemeralKey);
   return derivePairingSecrets(sharedSecret, transcriptHash);
 }
+
+/** "482071" gives "482 071". */
+export function formatVerificationCode(verificationCode: string): string {
+  return `${verificationCode.slice(0, CODE_DIGIT_COUNT / 2)} ${verificationCode.slice(CODE_DIGIT_COUNT / 2)}`;
+}

@@ -1,0 +1,99 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useBiometricKind } from '@/contexts/BiometricKindContext';
+import { useLocale } from '@/contexts/LocaleContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import type { PromptFailure } from '@/services/SecureStore';
+import { createCredentialsSchema } from '@/station/credentialsSchema';
+import type { Credentials } from '@/station/linkAccount';
+
+import { LinkingFrame, type LinkingProgress } from './LinkingFrame';
+import { StepHeading } from './StepHeading';
+
+const PROMPT_FAILURE_SECTIONS = {
+  canceled: 'not_confirmed',
+  failed: 'not_confirmed',
+  lockout: 'lockout',
+  unavailable: 'not_enrolled',
+} as const;
+
+type CredentialsStepProps = {
+  progress: LinkingProgress;
+  stationName: string;
+  initialAccountName: string;
+  isPrompting: boolean;
+  promptFailure?: PromptFailure['status'];
+  onSubmit: (credentials: Credentials) => void;
+};
+
+export function CredentialsStep(props: CredentialsStepProps): ReactNode {
+  const { progress, stationName, initialAccountName, isPrompting, promptFailure, onSubmit } = props;
+  const { biometricKind, biometricIcon } = useBiometricKind();
+  const { t } = useLocale();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(createCredentialsSchema(t)),
+    defaultValues: { accountName: initialAccountName, password: '' },
+  });
+  const failureSection = promptFailure && PROMPT_FAILURE_SECTIONS[promptFailure];
+  useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit((credentials) => {
+    Keyboard.dismiss();
+    onSubmit(credentials);
+  });
+
+  const submitButton = (
+    <Button
+      label={t(`linking.credentials.submit.${biometricKind}`)}
+      icon={biometricIcon}
+      isBusy={isPrompting}
+      onPress={submitForm}
+    />
+  );
+
+  return (
+    <LinkingFrame progress={progress} footer={submitButton}>
+      <ScrollContent>
+        <StepHeading
+          title={t('linking.credentials.title')}
+          message={t('linking.credentials.message', { stationName })}
+        />
+        {failureSection && (
+          <Banner
+            tone="warning"
+            icon={biometricIcon}
+            title={t(`linking.biometrics.${failureSection}.title.${biometricKind}`)}
+            message={t(`linking.biometrics.${failureSection}.message.${biometricKind}`)}
+          />
+        )}
+        <FormTextField
+          control={control}
+          name="accountName"
+          label={t('linking.credentials.username')}
+          kind="identifier"
+          autoComplete="username"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <FormTextField
+          control={control}
+          name="password"
+          label={t('linking.credentials.password')}
+          kind="password"
+          autoComplete="current-password"
+          autoFocus={initialAccountName !== ''}
+          returnKeyType="go"
+          onSubmitEditing={() => submitForm()}
+        />
+      </ScrollContent>
+    </LinkingFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useStations } from '@/contexts/StationsContext';
+import type { ScanState } from '@/station/stationScanner';
+
+import { useIsScreenActive } from './useIsScreenActive';
+
+/** Keeps the shared scan running while `isEnabled` and the route is visible. */
+export function useStationScan(isEnabled = true): ScanState {
+  const { scanner } = useStations();
+  const isScreenActive = useIsScreenActive();
+
+  useEffect(() => {
+    return isEnabled && isScreenActive ? scanner.retainScan() : undefined;
+  }, [scanner, isEnabled, isScreenActive]);
+
+  return useSyncExternalStore(scanner.subscribe, scanner.getState);
+}
