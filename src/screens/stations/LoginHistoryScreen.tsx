@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LoginAttemptRow } from '@/components/stations/LoginAttemptRow';
@@ -25,7 +25,7 @@ export function LoginHistoryScreen(): ReactNode {
   const { t } = useLocale();
   const attempts = useStoreValue((data) => data.loginAttempts);
 
-  function renderAttempt({ item: attempt, index }: { item: LoginAttempt; index: number }): ReactNode {
+  function renderAttempt({ item: attempt, index }: { item: LoginAttempt; index: number }): ReactElement {
     const isFirstOfDay = !isOnSameDay(attempt, attempts[index - 1]);
     return (
       <View style={[readableColumn, isFirstOfDay && styles.dayStart]}>
