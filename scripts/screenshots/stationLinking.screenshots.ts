@@ -12,7 +12,7 @@ test('linking', { tag: '@main' }, async ({ page, preview, t, captureScreenshot }
   await preview.pressControl('Plant A');
   await captureScreenshot('linking-choose-station');
   await preview.pressControl('Packaging');
-  await preview.waitForText(t('linking.code.title'));
+  await preview.getControl(t('linking.code.confirm')).click({ trial: true });
   await captureScreenshot('linking-verification-code');
   await preview.pressControl(t('linking.code.confirm'));
   await preview.fillField(t('linking.credentials.password'), OPERATOR_ACCOUNT.password);

@@ -23,7 +23,10 @@ export function useFreezeDuringTouch<Value>(value: Value): { displayedValue: Val
         setSnapshot(snapshot ?? { value });
         setIsTouching(true);
       },
-      onTouchEnd: () => setIsTouching(false),
+      onTouchEnd: () => {
+        setIsTouching(false);
+        setIsDragging(false);
+      },
       // A native scroll cancels the touch while the finger is still down.
       onTouchCancel: () => setIsTouching(false),
       onScrollBeginDrag: () => setIsDragging(true),

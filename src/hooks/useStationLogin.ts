@@ -10,7 +10,10 @@ import { useSendDiagnosticEvent } from './useSendDiagnosticEvent';
 import { useTrySave } from './useTrySave';
 
 /** Starts a login on mount and cancels it on unmount. */
-export function useStationLogin(link: DeviceLink): { state: LoginState; retryLogin: () => void } {
+export function useStationLogin(
+  link: DeviceLink,
+  isBluetoothAvailable: boolean,
+): { state: LoginState; retryLogin: () => void } {
   const { dependencies } = useStations();
   const { t } = useLocale();
   const trySave = useTrySave();
@@ -32,8 +35,8 @@ export function useStationLogin(link: DeviceLink): { state: LoginState; retryLog
 
   useEffect(() => {
     // A prompt that appears when the user returns to the app could be mistaken for that of the app lock.
-    if (!isScreenActive && state.status === 'connecting') flow.cancelAttempt();
-  }, [flow, isScreenActive, state]);
+    if (state.status === 'connecting' && !(isScreenActive && isBluetoothAvailable)) flow.cancelAttempt();
+  }, [flow, isScreenActive, isBluetoothAvailable, state]);
 
   useEffect(() => {
     if (state.status !== 'success') return;

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
@@ -8,6 +8,7 @@ import { type UnlinkOutcome, unlinkStation } from '@/station/unlinkStation';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 
 import { useDialogs } from './useDialogs';
+import { useSingleFlight } from './useSingleFlight';
 import { useTrySave } from './useTrySave';
 
 type Unlink = { isUnlinking: boolean; confirmUnlink: () => Promise<void> };
@@ -19,7 +20,6 @@ export function useUnlink(link: DeviceLink, onUnlinked: () => void): Unlink {
   const { t } = useLocale();
   const showToast = useShowToast();
   const trySave = useTrySave();
-  const isRunning = useRef(false);
   const [isUnlinking, setIsUnlinking] = useState(false);
   const names = { stationName: link.stationName, accountName: link.accountName };
   const question = t('stations.unlink.title', names);
@@ -51,16 +51,12 @@ export function useUnlink(link: DeviceLink, onUnlinked: () => void): Unlink {
   }
 
   async function confirmUnlink(): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    if (await askToUnlink(question, t('stations.unlink.message', names))) {
-      const isNearby = scanner.getState().stations.some(({ stationId }) => stationId === link.stationId);
-      setIsUnlinking(true);
-      await trySave(async () => reportOutcome(await removeLink(isNearby)));
-      setIsUnlinking(false);
-    }
-    isRunning.current = false;
+    if (!(await askToUnlink(question, t('stations.unlink.message', names)))) return;
+    const isNearby = scanner.getState().stations.some(({ stationId }) => stationId === link.stationId);
+    setIsUnlinking(true);
+    await trySave(async () => reportOutcome(await removeLink(isNearby)));
+    setIsUnlinking(false);
   }
 
-  return { isUnlinking, confirmUnlink };
+  return { isUnlinking, confirmUnlink: useSingleFlight(confirmUnlink) };
 }

@@ -1,5 +1,7 @@
 import { act } from '@testing-library/react-native';
 
+import { CONFIRM_DELAY_MS } from '@/components/stations/linking/CodeStep';
+
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { OPERATOR_ACCOUNT } from '../../dev/fixtures/accounts';
 import { installData } from '../../dev/fixtures/installData';
@@ -26,10 +28,15 @@ export async function renderStations({
   return { ...app, station: services.bluetooth.stations.boilerHouse };
 }
 
+export async function pairWithBoilerHouse() {
+  await pressControl('Boiler house');
+  await advanceTime(CONFIRM_DELAY_MS);
+  await pressControl('Yes, it matches');
+}
+
 /** From the station list of Device Linking to its result. */
 export async function linkBoilerHouse(password = OPERATOR_ACCOUNT.password) {
-  await pressControl('Boiler house');
-  await pressControl('Yes, it matches');
+  await pairWithBoilerHouse();
   await fillField('Password', password);
   await pressControl('Link with fingerprint');
 }

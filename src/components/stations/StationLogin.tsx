@@ -19,8 +19,8 @@ type StationLoginProps = { link: DeviceLink; onRelink: () => void; onClose: () =
 export function StationLogin({ link, onRelink, onClose }: StationLoginProps): ReactNode {
   const { biometricKind, biometricIcon } = useBiometricKind();
   const { t } = useLocale();
-  const { state, retryLogin } = useStationLogin(link);
   const bluetoothNotice = useBluetoothNotice(useStationScan().problem);
+  const { state, retryLogin } = useStationLogin(link, bluetoothNotice === null);
   const { icon, tone, primaryAction, secondaryAction } = LOGIN_PRESENTATIONS[state.status];
   useResultHaptics(tone);
 

@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** Neutral, because a missing network does not affect a station login. */
 export function StationOfflineBanner({ shape }: { shape: 'card' | 'bar' }): ReactNode {
   const { t } = useLocale();
-  if (useIsOnline()) return null;
 
   return (
     <Banner

@@ -10,6 +10,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { StackRouteProps } from '@/navigation/routes';
 import { findRecord } from '@/utils/records';
 
@@ -17,6 +18,7 @@ export function StationLoginScreen({ navigation, route }: StackRouteProps<'Stati
   const { linkId } = route.params;
   const palette = usePalette();
   const { t } = useLocale();
+  const isOnline = useIsOnline();
   const link = useStoreValue(({ deviceLinks }) => findRecord(deviceLinks, linkId));
 
   function closeScreen(): void {
@@ -25,7 +27,7 @@ export function StationLoginScreen({ navigation, route }: StackRouteProps<'Stati
 
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: palette.background }]}>
-      <StationOfflineBanner shape="bar" />
+      {!isOnline && <StationOfflineBanner shape="bar" />}
       {link ? (
         <StationLogin
           key={linkId}

@@ -18,6 +18,7 @@ import { useOverlays } from '@/contexts/OverlayContext';
 import { useStore, useStoreValue } from '@/contexts/StoreContext';
 import { useBluetoothNotice } from '@/hooks/useBluetoothNotice';
 import { useFreezeDuringTouch } from '@/hooks/useFreezeDuringTouch';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStationScan } from '@/hooks/useStationScan';
 import type { TabRouteProps } from '@/navigation/routes';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
@@ -30,7 +31,9 @@ export function StationsScreen({ navigation }: TabRouteProps<'Stations'>): React
   const { t } = useLocale();
   const links = useStoreValue((data) => data.deviceLinks).filter(({ state }) => state !== 'pending');
   // Without links there is no scan, so iOS first asks for Bluetooth when the user starts linking.
-  const { displayedValue: scanState, touchProps } = useFreezeDuringTouch(useStationScan(links.length > 0));
+  const liveState = { scanState: useStationScan(links.length > 0), isOnline: useIsOnline() };
+  const { displayedValue, touchProps } = useFreezeDuringTouch(liveState);
+  const { scanState, isOnline } = displayedValue;
   const notice = useBluetoothNotice(scanState.problem);
 
   function openLinking(replacedLink?: DeviceLink): void {
@@ -73,7 +76,7 @@ export function StationsScreen({ navigation }: TabRouteProps<'Stations'>): React
   return (
     <TabScreen title={t('stations.title')} actions={headerActions}>
       <ScrollView {...touchProps} contentContainerStyle={styles.content}>
-        <StationOfflineBanner shape="card" />
+        {!isOnline && <StationOfflineBanner shape="card" />}
         {notice && (
           <Banner tone="warning" icon={notice.icon} title={notice.title} message={notice.message}>
             {notice.action && <Button {...notice.action} variant="warning" size="compact" />}

@@ -6,7 +6,7 @@ import { formatVerificationCode } from '@/station/protocol/pairing';
 import { SERVICE_ACCOUNT } from '../../../dev/fixtures/accounts';
 import { createSystem } from '../../../dev/fixtures/records';
 import { fillField, pressControl } from '../../utils/interactions';
-import { advanceTime, linkBoilerHouse, renderStations } from '../../utils/stationScreens';
+import { advanceTime, linkBoilerHouse, pairWithBoilerHouse, renderStations } from '../../utils/stationScreens';
 
 jest.useFakeTimers();
 
@@ -86,6 +86,14 @@ test('the phone shows the code of the station’s display', async () => {
   expect(screen.getByText(formatVerificationCode(station.display.verificationCode))).toBeOnTheScreen();
 });
 
+test('a code cannot be confirmed at the moment it appears', async () => {
+  await openLinking();
+
+  await pressControl('Boiler house');
+
+  expect(screen.getByRole('button', { name: 'Yes, it matches' })).toBeDisabled();
+});
+
 test('a code that differs stops linking', async () => {
   await openLinking();
   await pressControl('Boiler house');
@@ -117,8 +125,7 @@ test('a canceled prompt can be repeated without typing again', async () => {
 
 test('closing with a typed password asks first, then ends the pairing', async () => {
   const { station } = await openLinking();
-  await pressControl('Boiler house');
-  await pressControl('Yes, it matches');
+  await pairWithBoilerHouse();
   await fillField('Password', 'boiler');
 
   await pressControl('Close');

@@ -1,20 +1,21 @@
-import { p256 } from '@noble/curves/nist.js';
+import { ScalarMultiplier } from '@noble/curves/abstract/curve.js';
+import { act } from '@testing-library/react-native';
 
 import { pressControl } from '../../utils/interactions';
 import { LOG_IN_LABEL, renderStations } from '../../utils/stationScreens';
 
-// The table takes about 2,100 point additions and is built once for each test file. A signature takes about 65.
-const MIN_TABLE_ADDITION_COUNT = 1000;
-
 jest.useFakeTimers();
 
-test('the curve table is built between the tap and the fingerprint', async () => {
+// The library builds its table once for each module registry, so this file has one test.
+test('the curve table is built neither at app start nor after the fingerprint', async () => {
+  const { calls } = jest.spyOn(ScalarMultiplier.prototype, 'buildWnafTable').mock;
   const { services } = await renderStations();
   services.biometrics.promptResult = 'pending';
-  const addPoints = jest.spyOn(p256.Point.prototype, 'add');
 
+  const countBeforeTap = calls.length;
   await pressControl(LOG_IN_LABEL);
+  const countAtPrompt = calls.length;
+  await act(async () => services.biometrics.resolvePrompt('success'));
 
-  expect(services.biometrics.promptCount).toBe(1);
-  expect(addPoints.mock.calls.length).toBeGreaterThan(MIN_TABLE_ADDITION_COUNT);
+  expect([countBeforeTap, countAtPrompt, calls.length]).toEqual([0, 1, 1]);
 });

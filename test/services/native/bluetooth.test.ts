@@ -38,6 +38,7 @@ beforeEach(() => {
     isDeviceConnected: jest.fn().mockResolvedValue(false),
     connectToDevice: jest.fn().mockResolvedValue({ id: DEVICE_ID, mtu: 23 }),
     discoverAllServicesAndCharacteristicsForDevice: jest.fn().mockResolvedValue({ id: DEVICE_ID, mtu: 23 }),
+    servicesForDevice: jest.fn().mockResolvedValue([]),
     requestMTUForDevice: jest.fn().mockResolvedValue({ id: DEVICE_ID, mtu: 185 }),
     cancelDeviceConnection: jest.fn().mockRejectedValue(new Error(formatNativeError(205))),
     writeCharacteristicForDevice: jest.fn().mockResolvedValue({}),

@@ -1,5 +1,5 @@
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,6 +18,9 @@ import { StepHeading } from './StepHeading';
 
 const MIN_ILLUSTRATED_HEIGHT = 660;
 
+/** The second touch of a double tap on the previous step must not confirm a code that nobody has read. */
+export const CONFIRM_DELAY_MS = 800;
+
 type CodeStepProps = { pairing: Pairing; onConfirm: () => void; onReject: () => void };
 
 export function CodeStep({
@@ -27,8 +30,15 @@ export function CodeStep({
 }: CodeStepProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const { t } = useLocale();
+  const [canConfirm, setCanConfirm] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanConfirm(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const texts = { title: t('linking.code.title'), message: t('linking.code.message', { stationName }) };
-  const confirmButton = <Button label={t('linking.code.confirm')} onPress={onConfirm} />;
+  const confirmButton = <Button label={t('linking.code.confirm')} isDisabled={!canConfirm} onPress={onConfirm} />;
   const rejectButton = <Button label={t('linking.code.reject')} variant="plain" onPress={onReject} />;
   const code = (
     <Card style={styles.code}>
