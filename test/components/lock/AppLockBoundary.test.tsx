@@ -2,13 +2,16 @@ import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { App } from '@/App';
+import { createDeepLink } from '@/bookmarks/deepLinks';
 import { SYSTEM_UI_TIMEOUT_MS } from '@/lock/createAppExitMonitor';
 import { DEFAULT_SETTINGS } from '@/store/schemas/settings';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { createSystem } from '../../../dev/fixtures/records';
-import { pressControl } from '../../utils/interactions';
+import { createBookmark, createSystem } from '../../../dev/fixtures/records';
+import { fillField, pressControl } from '../../utils/interactions';
 import { flushUpdates, renderApp } from '../../utils/renderApp';
+
+jest.useFakeTimers();
 
 const LOCK_TITLE = 'Walkdown is locked';
 const data = { systems: [createSystem()], settings: { ...DEFAULT_SETTINGS, appLock: true } };
@@ -158,6 +161,36 @@ describe('with an open sheet', () => {
   });
 });
 
+test('unsaved input survives the lock', async () => {
+  const { services } = await renderApp({ data });
+  await pressControl('Settings', 'tab');
+  await pressControl('Map tile server');
+  await fillField('Tile address', 'tiles.plant-a');
+  await leaveAndReturnLocked(services);
+
+  await unlockApp(services);
+
+  expect(screen.getByLabelText('Tile address')).toHaveDisplayValue('tiles.plant-a');
+});
+
+test('the web view stays mounted below the lock', async () => {
+  const { services } = await renderApp({ data: { ...data, bookmarks: [createBookmark({ title: 'Boiler 2' })] } });
+  await pressControl('Boiler 2');
+  const [page] = services.site.pages;
+
+  await leaveAndReturnLocked(services);
+
+  expect(services.site.pages).toContain(page);
+});
+
+test('a deep link shows nothing above the lock', async () => {
+  const { services } = await renderLockedApp();
+
+  await act(async () => services.links.emitUrl(createDeepLink({ systemId: 'plant-a', path: 'screens/filler' })));
+
+  expect(screen.getByRole('heading')).toHaveTextContent(LOCK_TITLE);
+});
+
 test('locking dismisses the keyboard', async () => {
   const { services } = await renderApp({ data });
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
@@ -195,7 +228,7 @@ describe('with a share sheet that reports background', () => {
 
   test('a return after the timeout locks', async () => {
     const services = await openShareSheet();
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + SYSTEM_UI_TIMEOUT_MS + 1);
+    jest.setSystemTime(Date.now() + SYSTEM_UI_TIMEOUT_MS + 1);
 
     await setLifecycleStates(services, 'active');
 

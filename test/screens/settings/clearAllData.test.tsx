@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createBookmark, createDeviceLink, createSystem } from '../../../dev/fixtures/records';
 import { pressControl } from '../../utils/interactions';
+import { renderApp } from '../../utils/renderApp';
 import { openSettings } from './openSettings';
 
 jest.useFakeTimers();
@@ -37,6 +38,19 @@ test('confirming returns to the first run of Home', async () => {
   await pressControl('Clear all data');
 
   expect(screen.getByRole('heading', { name: 'Add your first system' })).toBeVisible();
+});
+
+test('confirming discards a retained web session', async () => {
+  const { services } = await renderApp({ data: records });
+  await pressControl('Boiler 2');
+  await pressControl('Close');
+  await pressControl('Settings', 'tab');
+  await pressControl('Clear all data');
+  expect(services.site.pages).toHaveLength(1);
+
+  await pressControl('Clear all data');
+
+  expect(services.site.pages).toEqual([]);
 });
 
 test('the confirmation counts the stations that keep a link', async () => {
