@@ -35,7 +35,7 @@ function createSystems(): System[] {
       name: 'Water Works',
       host: 'ww-hmi.local',
       port: 8443,
-      virtualFolder: 'hmi',
+      virtualFolder: '',
       loginState: 'rejected',
       ...createStatus('auth_failed', 5),
     }),

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Server from 'lucide-react-native/icons/server';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SystemCard } from '@/components/systems/SystemCard';
@@ -25,7 +25,12 @@ const CELL_PADDING = spacing.md / 2;
 
 export function SystemsScreen({ navigation, route }: TabRouteProps<'Systems'>): ReactNode {
   const savedSystemId = route.params?.savedSystemId;
-  const systems = useStoreValue((data) => data.systems);
+  const storedSystems = useStoreValue((data) => data.systems);
+  // Newest first, so that a new system and its test result are in view.
+  const systems = useMemo(
+    () => [...storedSystems].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
+    [storedSystems],
+  );
   const { t } = useLocale();
   const { columnCount } = useFormFactor();
   const formatAge = useFormatAge();
@@ -36,9 +41,8 @@ export function SystemsScreen({ navigation, route }: TabRouteProps<'Systems'>): 
   const handleSavedSystem = useEffectEvent(() => {
     navigation.setParams({ savedSystemId: undefined });
     const system = findRecord(systems, savedSystemId);
-    if (!system) return;
-    list.current?.scrollToItem({ item: system, viewPosition: 0.5 });
-    if (system.status === 'untested') void testSystem(system, { canPrompt: false });
+    if (system === systems[0]) list.current?.scrollToTop();
+    if (system?.status === 'untested') void testSystem(system, { canPrompt: false });
   });
 
   useEffect(() => {

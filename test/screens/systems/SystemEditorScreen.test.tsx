@@ -54,7 +54,7 @@ describe('address', () => {
 
     await fillField('Host', 'plant-b.local');
 
-    expect(screen.getByText('The address has changed. Enter the password again.')).toBeOnTheScreen();
+    expect(screen.getByText('A new address needs the password again.')).toBeOnTheScreen();
   });
 });
 

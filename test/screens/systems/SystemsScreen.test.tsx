@@ -24,6 +24,14 @@ test.each([
   expect(screen.getByText(label)).toBeOnTheScreen();
 });
 
+test('lists the newest system first', async () => {
+  const newestSystem = createSystem({ id: 'plant-b', name: 'Plant B', createdAt: '2027-02-01T08:00:00.000Z' });
+
+  await openSystemsList({}, { systems: [createSystem(), newestSystem] });
+
+  expect(screen.getAllByText(/^Plant [AB]$/)[0]).toHaveTextContent('Plant B');
+});
+
 test('the age of a status advances while the list is visible', async () => {
   jest.setSystemTime(new Date('2027-01-04T08:00:00Z'));
   await openSystemsList({ status: 'reachable', statusUpdatedAt: '2027-01-04T08:00:00.000Z' });
