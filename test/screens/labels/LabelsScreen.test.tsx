@@ -112,7 +112,7 @@ test('a PDF that cannot be written is reported', async () => {
 
   await printSheet(printer);
 
-  expect(screen.getByText(/That didn’t work/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn’t print or share/)).toBeOnTheScreen();
 });
 
 test('without bookmarks, the screen offers to add one', async () => {
