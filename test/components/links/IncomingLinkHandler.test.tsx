@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS } from '@/store/schemas/settings';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createBookmark, createSystem } from '../../../dev/fixtures/records';
-import { pressControl } from '../../utils/interactions';
+import { fillField, pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 
 jest.useFakeTimers();
@@ -108,6 +108,18 @@ test('a link closes an open dialog', async () => {
   await emitUrl(services, BOOKMARKED_LINK);
 
   expect(screen.queryByText('Open this screen?')).not.toBeOnTheScreen();
+});
+
+test('a link asks before it discards the input of an editor', async () => {
+  const { services } = await renderApp({ data });
+  await pressControl('More actions for Boiler 2');
+  await pressControl('Edit');
+  await fillField('Title', 'Steam boiler');
+
+  await emitUrl(services, BOOKMARKED_LINK);
+
+  expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  expect(services.site.requestedUrls).toEqual([]);
 });
 
 test.each([

@@ -20,6 +20,16 @@ const data = {
 
 beforeEach(() => jest.mocked(notificationAsync).mockClear());
 
+test('a scan from the Viewer opens the next screen', async () => {
+  const { services } = await renderScanner(data);
+  await emitCameraFrame(services, 'P-101');
+  await pressControl('Scan');
+
+  await emitCameraFrame(services, 'BOILER-2');
+
+  expect(services.site.requestedUrls.at(-1)).toBe(BOILER_URL);
+});
+
 describe('camera', () => {
   test('the first use prompts for the permission and starts the camera', async () => {
     const { services } = await renderScanner(data, { permission: 'undetermined' });
