@@ -14,8 +14,6 @@ type BookmarkPickerOptions = {
   /** By default all bookmarks, in the order of the Home list. */
   bookmarks?: Bookmark[];
   onSelect: (bookmark: Bookmark) => void;
-  /** Called however the sheet is closed, and before `onSelect`. */
-  onClose?: () => void;
 };
 
 /** Returns `showBookmarkPicker`, which opens a sheet for choosing one bookmark. */
@@ -24,7 +22,7 @@ export function useBookmarkPicker(): (options: BookmarkPickerOptions) => void {
   const { openOverlay } = useOverlays();
 
   return useCallback(
-    ({ title, subtitle, bookmarks, onSelect, onClose }) => {
+    ({ title, subtitle, bookmarks, onSelect }) => {
       const data = store.getData();
       const listedBookmarks = bookmarks ?? sortBookmarks(data.bookmarks, data.groups);
       const isShortList = listedBookmarks.length <= MAX_SHORT_LIST_LENGTH;
@@ -34,7 +32,6 @@ export function useBookmarkPicker(): (options: BookmarkPickerOptions) => void {
         presentation: isShortList ? 'sheet' : 'fullSheet',
         title,
         subtitle,
-        onClose,
         renderContent: (closeOverlay) => (
           <PickerList
             bookmarks={listedBookmarks}

@@ -9,7 +9,7 @@ import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
 import type { BookmarkForm } from '@/hooks/useBookmarkForm';
 import { useSystemPicker } from '@/hooks/useSystemPicker';
-import { resolveBookmarkUrl } from '@/scada/urls';
+import { formatBookmarkPath, resolveBookmarkUrl } from '@/scada/urls';
 import { findRecord } from '@/utils/records';
 
 /** The system, the path, and a preview of the URL that they resolve to. */
@@ -68,7 +68,9 @@ export function AddressFields({ form }: { form: BookmarkForm }): ReactNode {
         onChangeText={handlePathChange}
         onBlur={normalizeAddress}
       />
-      {result.status === 'valid' && <CodeBlock text={resolveBookmarkUrl(result.system, result.path)} />}
+      {result.status === 'valid' && (
+        <CodeBlock text={resolveBookmarkUrl(result.system, formatBookmarkPath(result.path))} />
+      )}
     </>
   );
 }

@@ -21,18 +21,14 @@ const MAX_ROW_COUNT = 60;
 
 type BookmarkOrderSheetProps = { bookmarkId: string; groupId: string | null; onClose: () => void };
 
-function getStartIndex(bookmarks: Bookmark[], bookmarkId: string): number {
-  const centeredStartIndex = bookmarks.findIndex(({ id }) => id === bookmarkId) - MAX_ROW_COUNT / 2;
-  return Math.max(0, Math.min(centeredStartIndex, bookmarks.length - MAX_ROW_COUNT));
-}
-
 export function BookmarkOrderSheet({ bookmarkId, groupId, onClose }: BookmarkOrderSheetProps): ReactNode {
   const { t } = useLocale();
   const allBookmarks = useStoreValue((data) => data.bookmarks);
   const bookmarks = sortRecords(allBookmarks.filter((bookmark) => bookmark.groupId === groupId));
   const moveBookmark = useMoveRecord(bookmarks, reorderBookmarks);
-  const [startIndex] = useState(() => getStartIndex(bookmarks, bookmarkId));
-  const endIndex = startIndex + MAX_ROW_COUNT;
+  const [initialIndex] = useState(() => bookmarks.findIndex(({ id }) => id === bookmarkId));
+  const startIndex = Math.max(0, Math.min(initialIndex - MAX_ROW_COUNT / 2, bookmarks.length - MAX_ROW_COUNT));
+  const endIndex = Math.min(startIndex + MAX_ROW_COUNT, bookmarks.length);
 
   function renderRow(bookmark: Bookmark, rowIndex: number): ReactNode {
     const index = startIndex + rowIndex;
@@ -52,7 +48,7 @@ export function BookmarkOrderSheet({ bookmarkId, groupId, onClose }: BookmarkOrd
             <IconButton
               icon={ArrowDown}
               label={t('bookmarks.reorder.moveDown', { title: bookmark.title })}
-              isDisabled={index === Math.min(endIndex, bookmarks.length) - 1}
+              isDisabled={index === endIndex - 1}
               onPress={() => moveBookmark(index, index + 1)}
             />
           </>
@@ -65,6 +61,7 @@ export function BookmarkOrderSheet({ bookmarkId, groupId, onClose }: BookmarkOrd
     <>
       <SortableList
         items={bookmarks.slice(startIndex, endIndex)}
+        initialIndex={initialIndex - startIndex}
         renderRow={renderRow}
         onMove={(fromIndex, toIndex) => moveBookmark(startIndex + fromIndex, startIndex + toIndex)}
       />

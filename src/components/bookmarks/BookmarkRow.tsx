@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
@@ -12,13 +13,14 @@ type BookmarkRowProps = Partial<ListRowProps> & { bookmark: Bookmark };
 
 export function BookmarkRow({ bookmark, ...rowProps }: BookmarkRowProps): ReactNode {
   const { t } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const systemName = useSystemName(bookmark.systemId);
 
   return (
     <ListRow
       title={bookmark.title}
       subtitle={joinDetails(systemName, formatBookmarkPath(bookmark.path) || t('bookmarks.startPage'))}
-      subtitleLineCount={1}
+      subtitleLineCount={Math.ceil(fontScale)}
       leading={<Tile name={systemName} />}
       {...rowProps}
     />

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { HomeListItem } from '@/bookmarks/homeListItems';
@@ -14,7 +15,6 @@ import { useHomeListItems } from '@/hooks/useHomeListItems';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { useTrySave } from '@/hooks/useTrySave';
-import type { Bookmark } from '@/store/schemas/bookmark';
 import { toggleGroupCollapsed } from '@/store/viewState';
 
 import { BookmarkColumns } from './BookmarkColumns';
@@ -39,6 +39,7 @@ function ListHeader(): ReactNode {
 }
 
 export function HomeListView(): ReactNode {
+  const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const { columnCount } = useFormFactor();
   const { items, isSearching } = useHomeListItems(query, columnCount);
@@ -46,11 +47,8 @@ export function HomeListView(): ReactNode {
   const showBookmarkActions = useBookmarkActions();
   const trySave = useTrySave();
 
-  function handleOpen(bookmark: Bookmark): void {
-    // Home stays mounted below the Viewer, so the search field would keep the focus.
-    Keyboard.dismiss();
-    openBookmark(bookmark);
-  }
+  // Home stays mounted below the Viewer, so the search field would keep the keyboard open.
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
   function handleToggle(groupId: string | null): void {
     void trySave((store) => toggleGroupCollapsed(store, groupId));
@@ -60,7 +58,12 @@ export function HomeListView(): ReactNode {
     return item.type === 'header' ? (
       <GroupHeader item={item} onToggle={isSearching ? undefined : handleToggle} />
     ) : (
-      <BookmarkColumns item={item} columnCount={columnCount} onOpen={handleOpen} onShowActions={showBookmarkActions} />
+      <BookmarkColumns
+        item={item}
+        columnCount={columnCount}
+        onOpen={openBookmark}
+        onShowActions={showBookmarkActions}
+      />
     );
   }
 

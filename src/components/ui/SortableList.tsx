@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
@@ -14,6 +14,8 @@ const DRAGGED_ROW_SCALE = 1.02;
 
 type SortableListProps<Item> = PropsWithChildren<{
   items: Item[];
+  /** The row to scroll into view at mount. */
+  initialIndex?: number;
   /** Each row must also offer a way to move it without dragging. */
   renderRow: (item: Item, index: number) => ReactNode;
   /** The row returns to `fromIndex` if the result is false. */
@@ -22,17 +24,29 @@ type SortableListProps<Item> = PropsWithChildren<{
 
 /** A scrolling list whose rows are dragged by a handle. It mounts every row. `children` follow the rows. */
 export function SortableList<Item extends { id: string }>(props: SortableListProps<Item>): ReactNode {
-  const { items, renderRow, onMove, children } = props;
+  const { items, initialIndex = 0, renderRow, onMove, children } = props;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const isInitialScrollPending = useRef(initialIndex > 0);
   // The grid keeps the dragged order until `items` changes, so a rejected move remounts it.
   const [rejectedMoveCount, setRejectedMoveCount] = useState(0);
+
+  function handleContentSizeChange(_width: number, height: number): void {
+    if (!isInitialScrollPending.current || height < items.length * sizes.row) return;
+    isInitialScrollPending.current = false;
+    const meanRowHeight = height / items.length;
+    scrollViewRef.current?.scrollTo({ y: (initialIndex - 1) * meanRowHeight, animated: false });
+  }
 
   async function handleDragEnd({ fromIndex, toIndex }: SortableGridDragEndParams<Item>): Promise<void> {
     if (fromIndex !== toIndex && !(await onMove(fromIndex, toIndex))) setRejectedMoveCount((count) => count + 1);
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={[readableColumn, styles.content]}>
+    <Animated.ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={[readableColumn, styles.content]}
+      onContentSizeChange={handleContentSizeChange}
+    >
       <Sortable.Grid
         key={rejectedMoveCount}
         data={items}

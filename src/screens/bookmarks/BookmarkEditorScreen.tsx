@@ -1,7 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { type ReactNode, useRef, useState } from 'react';
+import { Controller, type FieldErrors } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import type { BookmarkFormValues } from '@/bookmarks/bookmarkForm';
 import { AddressFields } from '@/components/bookmarks/AddressFields';
 import { GroupField } from '@/components/bookmarks/GroupField';
 import { PositionFields } from '@/components/bookmarks/PositionFields';
@@ -37,6 +39,7 @@ export function BookmarkEditorScreen({ navigation, route }: StackRouteProps<'Boo
   const requestDeletion = useDeleteBookmark();
   const showToast = useShowToast();
   const trySave = useTrySave();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   function closeEditor(): void {
     disableGuard();
@@ -49,6 +52,11 @@ export function BookmarkEditorScreen({ navigation, route }: StackRouteProps<'Boo
     closeEditor();
   }
 
+  // The form focuses an invalid text field, which scrolls it into view. The system field cannot take the focus.
+  function handleInvalid(errors: FieldErrors<BookmarkFormValues>): void {
+    if (errors.address?.systemId) scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   async function handleDelete(): Promise<void> {
     if (bookmark && (await requestDeletion(bookmark))) closeEditor();
   }
@@ -58,9 +66,9 @@ export function BookmarkEditorScreen({ navigation, route }: StackRouteProps<'Boo
       title={t(bookmark ? 'bookmarks.editor.editTitle' : 'bookmarks.editor.newTitle')}
       dismissal="close"
       actions={bookmark && <IconButton icon={Trash} label={t('bookmarks.delete.action')} onPress={handleDelete} />}
-      footer={<Button label={t('common.save')} onPress={handleSubmit(handleSave)} />}
+      footer={<Button label={t('common.save')} onPress={() => handleSubmit(handleSave, handleInvalid)()} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <FormTextField
           control={control}
           name="title"
