@@ -1,4 +1,4 @@
-import type { CredentialForm } from './credentialForm';
+import { type CredentialForm, hasEmptyOtherField } from './credentialForm';
 import { getAncestors, getAttributeText, getDescendants, getOwnText, isDialog, isVisible } from './dom';
 import { findFields, getLabelText, isNamedAsUsername, isSelect } from './fields';
 import {
@@ -106,6 +106,8 @@ export function classifyForm(form: CredentialForm): FormPurpose {
   const hasLoginWording =
     form.submitControl?.labelKind === 'login' || hasLoginAddress(form) || hasLoginHeading(context);
   if (DEVICE_WORDING.test(text)) return hasLoginWording ? 'possible_login' : 'other';
+  // Without login wording, further fields make it a form that edits a record.
+  if (hasEmptyOtherField(form) && !hasLoginWording) return 'other';
   if (hasDoubtfulUsernameField(form) || isPartOfScreen(form)) return 'possible_login';
   // An electronic signature has the same attributes, so they count only if the form is the whole page.
   return hasLoginWording || (hasLoginAutocomplete(form) && context.localName === 'body') ? 'login' : 'possible_login';

@@ -1,5 +1,5 @@
 import { getAncestors, isDialog } from './dom';
-import { canHoldUsername, type Field, findFields, isNamedAsUsername } from './fields';
+import { canHoldUsername, type Field, findFields, isEditable, isNamedAsUsername } from './fields';
 import { findSubmitControl, type SubmitControl } from './submitControl';
 
 /** Elements with the structure of a login form. Its purpose is not known yet. */
@@ -55,4 +55,8 @@ export function describeCredentialForm(lastField: Field): CredentialForm {
   const otherFields = fields.filter((field) => field !== usernameField && field !== passwordField);
 
   return { root, hasContainer: container !== undefined, usernameField, passwordField, submitControl, otherFields };
+}
+
+export function hasEmptyOtherField({ otherFields }: CredentialForm): boolean {
+  return otherFields.some((field) => isEditable(field) && field.value === '');
 }

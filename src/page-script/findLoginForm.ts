@@ -1,9 +1,9 @@
 import type { LoginFormReport } from '@/scada/viewer/pageProtocol';
 
 import { classifyForm } from './classifyForm';
-import { type CredentialForm, describeCredentialForm } from './credentialForm';
+import { type CredentialForm, describeCredentialForm, hasEmptyOtherField } from './credentialForm';
 import { isVisible, queryElements, type SearchRoot } from './dom';
-import { type Field, isEditable, isNamedAsUsername, isOneTimeCodeField } from './fields';
+import { type Field, isNamedAsUsername, isOneTimeCodeField } from './fields';
 
 export type LoginForm = CredentialForm & { report: LoginFormReport };
 
@@ -36,9 +36,9 @@ function getStep({ usernameField, passwordField }: CredentialForm): LoginFormRep
   return usernameField ? 'both' : 'password';
 }
 
-function canSubmit({ root, submitControl, otherFields }: CredentialForm): boolean {
-  const hasEmptyField = otherFields.some((field) => isEditable(field) && field.value === '');
-  return submitControl !== null && !hasEmptyField && !queryElements([root], CAPTCHA_SELECTOR).some(isVisible);
+function canSubmit(form: CredentialForm): boolean {
+  const hasCaptcha = queryElements([form.root], CAPTCHA_SELECTOR).some(isVisible);
+  return form.submitControl !== null && !hasEmptyOtherField(form) && !hasCaptcha;
 }
 
 function toLoginForm(lastField: Field): LoginForm | null {
