@@ -10,6 +10,8 @@ export function createNativeKeyValueStorage(id: string): KeyValueStorage {
     setString: (key, value) => mmkv.set(key, value),
     removeKey: (key) => {
       mmkv.remove(key);
+      // MMKV only appends to its file, so removed values stay in it until it is cleared.
+      if (mmkv.getAllKeys().length === 0) mmkv.clearAll();
     },
     getAllKeys: () => mmkv.getAllKeys(),
   };
