@@ -21,6 +21,7 @@ import { getConnectionFailureReason } from './getConnectionFailureReason';
 type BridgeMessage = { url: string } & (
   | { type: 'document_loaded'; httpStatus: number; fixedWidth: number }
   | { type: 'url_changed' }
+  | { type: 'window_requested'; targetUrl: string }
   | { type: 'message'; data: string }
 );
 
@@ -71,6 +72,8 @@ export function IframeWebView({ ref, profileId, pageScript, delegate }: WebViewP
 
   const handleBridgeMessage = useEffectEvent(({ source: senderWindow, data: message }: MessageEvent<BridgeMessage>) => {
     if (!source || senderWindow !== iframeRef.current?.contentWindow) return;
+
+    if (message.type === 'window_requested') return emitEvent({ type: 'window_requested', url: message.targetUrl });
 
     const url = message.url.replace(serverOrigin, source.sampleOrigin);
     if (message.type === 'message') {

@@ -16,6 +16,7 @@ import { OPERATOR_ACCOUNT } from '../fixtures/accounts';
 import type { InitialData } from '../resetInstallation';
 import { DeviceSection } from './DeviceSection';
 import { ScannerSection } from './ScannerSection';
+import { PairingDisplays } from './StationDisplay';
 import { StationSection } from './StationSection';
 
 type DevPanelProps = { environment: DevEnvironment; onReset: (initialData: InitialData) => void };
@@ -54,6 +55,7 @@ export function DevPanel({ environment: { services, fakes }, onReset }: DevPanel
           <Icon icon={Wrench} size={sizes.smallIcon - 4} />
         </Pressable>
       )}
+      {!isOpen && <PairingDisplays bluetooth={fakes.bluetooth} />}
     </ColorSchemeContext>
   );
 }

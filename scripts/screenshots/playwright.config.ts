@@ -13,7 +13,8 @@ export default defineConfig({
   webServer: previewServer,
   use: {
     baseURL: PREVIEW_URL,
-    launchOptions: getLaunchOptions(),
+    // The emulated scale factor does not reach the frame of the SCADA page.
+    launchOptions: { ...getLaunchOptions(), args: ['--force-device-scale-factor=2'] },
     actionTimeout: 45_000,
     locale: 'en-GB',
     hasTouch: true,

@@ -16,7 +16,8 @@ export const test = previewTest.extend<{ captureScreenshot: CaptureScreenshot }>
         await page.waitForTimeout(RENDER_DELAY_MS);
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.${colorScheme}.png`),
-          style: '[aria-label="Open dev panel"], .__expo_fast_refresh { display: none !important; }',
+          style:
+            '[aria-label="Open dev panel"], [aria-label="Station displays"], .__expo_fast_refresh { display: none !important; }',
         });
       }
     }),

@@ -13,6 +13,7 @@
   });
 
   window.addEventListener('hashchange', () => postToPreview({ type: 'url_changed' }));
+  window.open = (targetUrl) => postToPreview({ type: 'window_requested', targetUrl });
 
   // Chromium ignores the credential arguments in a cross-site iframe, so a cookie replaces its authentication cache.
   window.XMLHttpRequest = class extends XMLHttpRequest {
