@@ -1,7 +1,6 @@
 import type { ImageProcessor, Size } from '@/services/ImageProcessor';
 
 import { canvasImageProcessor } from '../browser/canvasImageProcessor';
-import type { FakeFiles } from './files';
 
 export type FakeImage = Size & {
   /** The EXIF orientation swaps width and height. */
@@ -16,7 +15,7 @@ export type FakeImageProcessor = ImageProcessor & {
   resumeConversion: () => void;
 };
 
-export function createFakeImageProcessor(_files?: FakeFiles): FakeImageProcessor {
+export function createFakeImageProcessor(): FakeImageProcessor {
   function getImage(uri: string): FakeImage {
     const image = processor.images.get(uri);
     if (!image) throw new Error(`Failed to decode the file at uri ${uri}`);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Factory from 'lucide-react-native/icons/factory';
 import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,36 +11,22 @@ import { FloatingToolbar } from '@/components/ui/FloatingToolbar';
 import { IconButton } from '@/components/ui/IconButton';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useStoreValue } from '@/contexts/StoreContext';
 import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
 import { useLayoutPicker } from '@/hooks/useLayoutPicker';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { usePinChooser } from '@/hooks/usePinChooser';
+import { useSelectedLayout } from '@/hooks/useSelectedLayout';
 import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
-import { useTrySave } from '@/hooks/useTrySave';
 import { getPinnedBookmarks } from '@/layouts/pins';
-import { getSelectedLayout } from '@/store/layouts';
 import type { Layout } from '@/store/schemas/layout';
-import { updateViewState } from '@/store/viewState';
 
 import { LayoutCanvas } from './LayoutCanvas';
 import { LayoutSwitcher } from './LayoutSwitcher';
 
 export function HomeLayoutView(): ReactNode {
-  const navigation = useNavigation();
-  const layout = useStoreValue(getSelectedLayout);
-  const showLayoutPicker = useLayoutPicker();
-  const trySave = useTrySave();
+  const { layout, selectLayout, editLayout } = useSelectedLayout();
   const { t } = useLocale();
-
-  function selectLayout(selectedLayoutId: string): void {
-    void trySave((store) => updateViewState(store, { selectedLayoutId }));
-  }
-
-  function editLayout(layoutId: string): void {
-    selectLayout(layoutId);
-    navigation.navigate('LayoutEditor', { layoutId });
-  }
+  const showLayoutPicker = useLayoutPicker();
 
   function chooseLayout(): void {
     showLayoutPicker({ selectedLayoutId: layout?.id, onSelect: selectLayout, onImport: editLayout });

@@ -1,23 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useStoreValue } from '@/contexts/StoreContext';
-import { getSelectedLayout } from '@/store/layouts';
+import { useLayoutActions } from '@/hooks/useLayoutActions';
+import { useSelectedLayout } from '@/hooks/useSelectedLayout';
 
 export function LayoutHeaderActions(): ReactNode {
-  const navigation = useNavigation();
-  const layoutId = useStoreValue((data) => getSelectedLayout(data)?.id);
+  const { layout, editLayout } = useSelectedLayout();
+  const { importLayout } = useLayoutActions();
   const { t } = useLocale();
-  if (layoutId === undefined) return null;
+  // The empty state has its own import button.
+  if (!layout) return null;
 
   return (
-    <IconButton
-      icon={Pencil}
-      label={t('layouts.edit')}
-      onPress={() => navigation.navigate('LayoutEditor', { layoutId })}
-    />
+    <>
+      <IconButton icon={Pencil} label={t('layouts.edit')} onPress={() => editLayout(layout.id)} />
+      <IconButton icon={Plus} label={t('layouts.add')} variant="accent" onPress={() => importLayout(editLayout)} />
+    </>
   );
 }
