@@ -50,7 +50,8 @@ export async function completeLink(store: Store, pendingLink: DeviceLink): Promi
     deviceLinks: upsertRecord(omitSupersededLinks(deviceLinks, pendingLink), link),
   }));
   // The earlier key is deleted last, so that its link still works if the write above fails.
-  if (earlierLink?.keyRef) await store.secrets.deleteSecret(earlierLink.keyRef);
+  // A failed delete does not fail the new link, whose first use invalidates that key at the station.
+  if (earlierLink?.keyRef) await store.secrets.deleteSecret(earlierLink.keyRef).catch(() => {});
   return link;
 }
 

@@ -69,8 +69,9 @@ test.each([
   ['revokeLink', 'revoke'],
 ])('%s sends the documented messages', async (method, purpose) => {
   const { transport, requests } = await connectToRecording(['challengeMessage']);
+  const assertion = await signChallenge(transport, purpose);
 
-  await Promise.allSettled([transport[method](await signChallenge(transport, purpose), stationPublicKey)]);
+  await Promise.allSettled([transport[method](assertion, stationPublicKey)]);
 
   expect(requests).toEqual([TEST_VECTORS.challengeRequestMessage, TEST_VECTORS[`${purpose}Message`]]);
 });

@@ -17,13 +17,14 @@ import type { DeviceLink } from '@/store/schemas/deviceLink';
 import { LinkRow } from './LinkRow';
 import { type LinkHandlers, NearbyLinkCard } from './NearbyLinkCard';
 
+/** Two columns on a tablet. A third would leave no room for a badge beside the name. */
 function CardGrid({ children }: PropsWithChildren): ReactNode {
-  const { columnCount } = useFormFactor();
+  const { isTablet } = useFormFactor();
 
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>{child}</View>
+        <View style={[styles.cell, { width: isTablet ? '50%' : '100%' }]}>{child}</View>
       ))}
     </View>
   );

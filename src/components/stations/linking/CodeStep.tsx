@@ -28,7 +28,7 @@ export function CodeStep({
   onConfirm,
   onReject,
 }: CodeStepProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { t } = useLocale();
   const [canConfirm, setCanConfirm] = useState(false);
 
@@ -40,6 +40,12 @@ export function CodeStep({
   const texts = { title: t('linking.code.title'), message: t('linking.code.message', { stationName }) };
   const confirmButton = <Button label={t('linking.code.confirm')} isDisabled={!canConfirm} onPress={onConfirm} />;
   const rejectButton = <Button label={t('linking.code.reject')} variant="plain" onPress={onReject} />;
+  const stackedButtons = (
+    <>
+      {confirmButton}
+      {rejectButton}
+    </>
+  );
   const code = (
     <Card style={styles.code}>
       <AppText variant="monoDisplay" allowFontScaling={false} aria-label={verificationCode.split('').join(' ')}>
@@ -57,26 +63,21 @@ export function CodeStep({
         </ScrollContent>
         <Footer>
           {code}
-          <ButtonRow>
-            {rejectButton}
-            {confirmButton}
-          </ButtonRow>
+          {width > height ? (
+            <ButtonRow>
+              {rejectButton}
+              {confirmButton}
+            </ButtonRow>
+          ) : (
+            stackedButtons
+          )}
         </Footer>
       </>
     );
   }
 
   return (
-    <StateMessage
-      {...texts}
-      icon={MonitorSmartphone}
-      actions={
-        <>
-          {confirmButton}
-          {rejectButton}
-        </>
-      }
-    >
+    <StateMessage {...texts} icon={MonitorSmartphone} actions={stackedButtons}>
       {code}
     </StateMessage>
   );
