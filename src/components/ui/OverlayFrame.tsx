@@ -12,6 +12,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormFactor } from '@/hooks/useFormFactor';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { readableColumn } from './readableColumn';
 
@@ -96,6 +97,7 @@ export function OverlayFrame({
           </Animated.View>
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }
