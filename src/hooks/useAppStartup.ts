@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useStore } from '@/contexts/StoreContext';
 import { createCrashEvent } from '@/diagnostics/createCrashEvent';
 import { failPendingLinks } from '@/store/deviceLinks';
-import { deleteSecretsOfEarlierInstallation } from '@/store/secretCleanup';
+import { deleteUnreferencedSecrets } from '@/store/secretCleanup';
 
 import { useSendDiagnosticEvent } from './useSendDiagnosticEvent';
 
@@ -29,6 +29,6 @@ export function useAppStartup(): void {
 
   useEffect(() => {
     // A failure of either cleanup leaves the app usable, and the user could do nothing about it.
-    void Promise.allSettled([deleteSecretsOfEarlierInstallation(store), failPendingLinks(store)]);
+    void Promise.allSettled([deleteUnreferencedSecrets(store), failPendingLinks(store)]);
   }, [store]);
 }

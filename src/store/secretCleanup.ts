@@ -6,9 +6,10 @@ function getReferencedSecretRefs({ systems, deviceLinks }: AppData): string[] {
   return secretRefs.filter((secretRef) => secretRef !== null);
 }
 
-/** iOS keeps the secure store's entries when the app is uninstalled. */
-export async function deleteSecretsOfEarlierInstallation(store: Store): Promise<void> {
-  if (store.loadStatus !== 'first_run') return;
+/** iOS keeps the entries of an earlier installation, and a replaced secret remains if its deletion failed. */
+export async function deleteUnreferencedSecrets(store: Store): Promise<void> {
+  // The unreadable records can still refer to any of them.
+  if (store.loadStatus === 'unreadable') return;
   for (const secretRef of await store.secrets.listSecretRefs()) {
     if (!getReferencedSecretRefs(store.getData()).includes(secretRef)) await store.secrets.deleteSecret(secretRef);
   }

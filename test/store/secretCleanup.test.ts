@@ -1,7 +1,7 @@
 import { createStore } from '@/store/createStore';
 import { createIndexedSecureStore } from '@/store/indexedSecureStore';
 import { DATA_KEY } from '@/store/persistence';
-import { deleteAllSecrets, deleteSecretsOfEarlierInstallation } from '@/store/secretCleanup';
+import { deleteAllSecrets, deleteUnreferencedSecrets } from '@/store/secretCleanup';
 
 import { createDeviceLink, createSystem } from '../../dev/fixtures/records';
 import { createStoreFakes, createTestStore } from '../utils/createTestStore';
@@ -18,11 +18,11 @@ function listEntryKeys({ secureStore }) {
   return [...secureStore.plainEntries.getAllKeys(), ...secureStore.protectedEntries.getAllKeys()];
 }
 
-describe('deleteSecretsOfEarlierInstallation', () => {
+describe('deleteUnreferencedSecrets', () => {
   test('deletes every entry on a first run', async () => {
     const fakes = await createFakesWithSecrets();
 
-    await deleteSecretsOfEarlierInstallation(createStore(fakes));
+    await deleteUnreferencedSecrets(createStore(fakes));
 
     expect(listEntryKeys(fakes)).toEqual([]);
   });
@@ -33,25 +33,25 @@ describe('deleteSecretsOfEarlierInstallation', () => {
   ])('keeps the %s that a record references', async (secretRef, data) => {
     const store = createTestStore(data, await createFakesWithSecrets());
 
-    await deleteSecretsOfEarlierInstallation(store);
+    await deleteUnreferencedSecrets(store);
 
     expect(await store.secrets.listSecretRefs()).toEqual([secretRef]);
   });
 
-  test('deletes nothing on a later start', async () => {
+  test('deletes the entries without a record on a later start', async () => {
     const fakes = await createFakesWithSecrets();
     createTestStore({}, fakes);
 
-    await deleteSecretsOfEarlierInstallation(createStore(fakes));
+    await deleteUnreferencedSecrets(createStore(fakes));
 
-    expect(listEntryKeys(fakes)).toEqual(expect.arrayContaining(['password', 'key']));
+    expect(listEntryKeys(fakes)).toEqual([]);
   });
 
   test('deletes nothing when the stored value is unreadable', async () => {
     const fakes = await createFakesWithSecrets();
     fakes.storage.setString(DATA_KEY, '{"formatVersion":');
 
-    await deleteSecretsOfEarlierInstallation(createStore(fakes));
+    await deleteUnreferencedSecrets(createStore(fakes));
 
     expect(listEntryKeys(fakes)).toEqual(expect.arrayContaining(['password', 'key']));
   });
