@@ -10,6 +10,7 @@ export type FakeBiometrics = Biometrics & {
   promptResult: PromptResult | 'pending';
   promptDurationMs: number;
   promptCount: number;
+  openEnrollmentSettingsCount: number;
   /** The prompt of the OS. The fake secure store shows it too. */
   showPrompt: () => Promise<PromptResult>;
   resolvePrompt: (result: PromptResult) => void;
@@ -25,6 +26,10 @@ export function createFakeBiometrics(): FakeBiometrics {
     promptResult: 'success',
     promptDurationMs: 0,
     promptCount: 0,
+    openEnrollmentSettingsCount: 0,
+    openEnrollmentSettings: async () => {
+      biometrics.openEnrollmentSettingsCount += 1;
+    },
     getKind: async () => biometrics.kind,
     getAvailability: async () => biometrics.availability,
     authenticateUser: async () => (biometrics.hasScreenLock ? biometrics.showPrompt() : 'no_screen_lock'),

@@ -13,7 +13,7 @@ const POLL_INTERVAL_MS = 2000;
 
 /** Returns null while the secure store can protect a key with biometrics. */
 export function useBiometricsNotice(): PrerequisiteNotice | null {
-  const { biometrics, links } = useServices();
+  const { biometrics } = useServices();
   const { biometricKind, biometricIcon } = useBiometricKind();
   const { t } = useLocale();
   const isScreenActive = useIsScreenActive();
@@ -31,14 +31,14 @@ export function useBiometricsNotice(): PrerequisiteNotice | null {
   }, [biometrics, isScreenActive, availability]);
 
   if (availability === 'available') return null;
-  // iOS reports no hardware if the user has denied Face ID to the app.
-  const isResolvedInSettings =
-    availability === 'not_enrolled' || (availability === 'no_hardware' && biometricKind === 'face');
 
   return {
     icon: biometricIcon,
     title: t(`linking.biometrics.${availability}.title.${biometricKind}`),
     message: t(`linking.biometrics.${availability}.message.${biometricKind}`),
-    action: isResolvedInSettings ? { label: t('common.openSettings'), onPress: links.openAppSettings } : undefined,
+    action:
+      availability === 'not_enrolled'
+        ? { label: t('common.openSettings'), onPress: biometrics.openEnrollmentSettings }
+        : undefined,
   };
 }

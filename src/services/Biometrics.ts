@@ -10,6 +10,8 @@ export type AuthenticationResult = 'success' | 'canceled' | 'failed' | 'lockout'
 export type Biometrics = {
   getKind: () => Promise<BiometricKind>;
   getAvailability: () => Promise<BiometricAvailability>;
+  /** Opens the page of the device settings that is closest to adding a fingerprint. */
+  openEnrollmentSettings: () => Promise<void>;
   /** Prompts for biometrics, with the device passcode as the fallback. Never rejects. */
   authenticateUser: (prompt: AuthenticationPrompt) => Promise<AuthenticationResult>;
 };

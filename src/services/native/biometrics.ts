@@ -1,6 +1,6 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 import { canUseBiometricAuthentication } from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type {
   AuthenticationPrompt,
@@ -42,6 +42,11 @@ async function authenticateUser(prompt: AuthenticationPrompt): Promise<Authentic
   }
 }
 
+// iOS has no public link to its Face ID page, and Android's enrollment action exists only from Android 11.
+function openEnrollmentSettings(): Promise<void> {
+  return Platform.OS === 'android' ? Linking.sendIntent('android.settings.SECURITY_SETTINGS') : Linking.openSettings();
+}
+
 export function createNativeBiometrics(): Biometrics {
-  return { getKind, getAvailability, authenticateUser };
+  return { getKind, getAvailability, openEnrollmentSettings, authenticateUser };
 }
