@@ -4,8 +4,6 @@ import { use, useCallback, useEffect, useEffectEvent, useRef, useState, useSyncE
 import { isDeepLink } from '@/bookmarks/deepLinks';
 import { useIsAppLocked } from '@/contexts/AppLockContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useStore } from '@/contexts/StoreContext';
-import type { Store } from '@/store/createStore';
 
 import { useLifecycleState } from './useLifecycleState';
 
@@ -14,9 +12,6 @@ const DEVELOPMENT_CLIENT_URL_PREFIX = 'walkdown://expo-development-client';
 
 /** An object, so that the same URL can arrive twice in a row. */
 type IncomingLink = { url: string };
-
-// The OS returns the launch URL on every call, and crash recovery remounts this hook. Each launch has one store.
-const storesWithHandledLaunch = new WeakSet<Store>();
 
 function useIsNavigationReady(): boolean {
   const container = use(NavigationContainerRefContext);
@@ -29,7 +24,6 @@ function useIsNavigationReady(): boolean {
 /** Calls `onLink` once for a deep link from the OS, when the user can see the app. Until then, the latest link is kept. */
 export function useIncomingLinks(onLink: (url: string) => void): void {
   const { links } = useServices();
-  const store = useStore();
   const isNavigationReady = useIsNavigationReady();
   const isAppLocked = useIsAppLocked();
   const lifecycleState = useLifecycleState();
@@ -44,10 +38,9 @@ export function useIncomingLinks(onLink: (url: string) => void): void {
     function receiveUrl(url: string | null): void {
       if (url && isDeepLink(url) && !url.startsWith(DEVELOPMENT_CLIENT_URL_PREFIX)) setLatestLink({ url });
     }
-    if (!storesWithHandledLaunch.has(store)) void links.getInitialUrl().then(receiveUrl);
-    storesWithHandledLaunch.add(store);
+    void links.getInitialUrl().then(receiveUrl);
     return links.subscribe(receiveUrl);
-  }, [links, store]);
+  }, [links]);
 
   useEffect(() => {
     if (!canHandleLink || !latestLink || latestLink === handledLink.current) return;

@@ -1,29 +1,22 @@
 import type { AuthenticationPrompt, AuthenticationResult, Biometrics } from '@/services/Biometrics';
 import type { Store } from '@/store/createStore';
-import { createEmitter, type Unsubscribe } from '@/utils/emitter';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 
 import type { AppExitMonitor } from './createAppExitMonitor';
 
 /** Every state but `unlocked` is locked. After an unsuccessful prompt, the state is that prompt's result. */
 export type LockState = 'unlocked' | 'prompt_required' | 'authenticating' | Exclude<AuthenticationResult, 'success'>;
 
-export type AppLock = {
-  getState: () => LockState;
-  subscribe: (listener: () => void) => Unsubscribe;
+export type AppLock = ReadableState<LockState> & {
   /** Has no effect while the app lock setting is off. */
   lockApp: () => void;
   unlockApp: (prompt: AuthenticationPrompt) => Promise<void>;
 };
 
 export function createAppLock(store: Store, biometrics: Biometrics, exitMonitor: AppExitMonitor): AppLock {
-  const changes = createEmitter();
-  let state: LockState = store.getData().settings.appLock ? 'prompt_required' : 'unlocked';
+  const initialState = store.getData().settings.appLock ? 'prompt_required' : 'unlocked';
+  const { getState, setState, subscribe } = createStateContainer<LockState>(initialState);
   let lockCount = 0;
-
-  function setState(nextState: LockState): void {
-    state = nextState;
-    changes.emit();
-  }
 
   function lockApp(): void {
     if (!store.getData().settings.appLock) return;
@@ -32,6 +25,7 @@ export function createAppLock(store: Store, biometrics: Biometrics, exitMonitor:
   }
 
   async function unlockApp(prompt: AuthenticationPrompt): Promise<void> {
+    const state = getState();
     if (state === 'unlocked' || state === 'authenticating') return;
     const lockCountBeforePrompt = lockCount;
     const hasReportedNoScreenLock = state === 'no_screen_lock';
@@ -48,5 +42,5 @@ export function createAppLock(store: Store, biometrics: Biometrics, exitMonitor:
     else setState(result);
   }
 
-  return { getState: () => state, subscribe: changes.subscribe, lockApp, unlockApp };
+  return { getState, subscribe, lockApp, unlockApp };
 }

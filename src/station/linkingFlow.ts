@@ -3,7 +3,7 @@ import type { DeviceLink } from '@/store/schemas/deviceLink';
 import { StorageWriteError } from '@/store/StorageWriteError';
 
 import { type Credentials, linkAccount, type LinkFailureReason } from './linkAccount';
-import { createStateContainer, type ReadableState } from './stateContainer';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 import type { StationDependencies } from './StationDependencies';
 import { getStationErrorReason } from './StationError';
 import type { Pairing } from './StationTransport';

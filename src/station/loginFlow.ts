@@ -7,7 +7,7 @@ import type { LoginAttempt } from '@/store/schemas/loginAttempt';
 
 import { promptForAssertion } from './promptForAssertion';
 import type { Assertion } from './protocol/assertion';
-import { createStateContainer, type ReadableState } from './stateContainer';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 import type { StationDependencies } from './StationDependencies';
 import { getStationErrorReason, StationError } from './StationError';
 

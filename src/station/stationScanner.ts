@@ -2,7 +2,7 @@ import type { Bluetooth, BluetoothState, ScanFailure } from '@/services/Bluetoot
 import type { Unsubscribe } from '@/utils/emitter';
 
 import { createNearbyStationTracker, type NearbyStation } from './nearbyStations';
-import { createStateContainer, type ReadableState } from './stateContainer';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 import type { StationTransport } from './StationTransport';
 
 /** How long a scan runs before "none found" is a result. A failed scan restarts after the same time. */
