@@ -48,7 +48,8 @@ export function IframeWebView({ ref, profileId, pageScript, delegate }: WebViewP
     loadUrl,
     loadHtml: (html, baseUrl) => {
       const { title } = new DOMParser().parseFromString(html, 'text/html');
-      loadUrl(new URL(`/preview/blank?title=${encodeURIComponent(title)}`, baseUrl).href);
+      const serverUrl = `${serverOrigin}/preview/blank?title=${encodeURIComponent(title)}`;
+      setSource({ loadId: createId(), serverUrl, sampleOrigin: new URL(baseUrl).origin });
     },
     runScript: (script) => {
       const sampleOrigin = iframeRef.current?.dataset.sampleOrigin;

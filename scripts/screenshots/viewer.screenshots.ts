@@ -10,6 +10,7 @@ test('viewer', { tag: '@main' }, async ({ preview, page, t, captureScreenshot })
   await page.evaluate(() => fakes.network.setOnline(false));
   await captureScreenshot('viewer-offline-after-load');
   await preview.pressControl(t('common.retry'));
+  await preview.waitForText(t('viewer.offline'));
   await captureScreenshot('viewer-offline-before-load');
 });
 
