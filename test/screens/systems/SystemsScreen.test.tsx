@@ -33,10 +33,9 @@ test('lists the newest system first', async () => {
 });
 
 test('the age of a status advances while the list is visible', async () => {
-  jest.setSystemTime(new Date('2027-01-04T08:00:00Z'));
-  await openSystemsList({ status: 'reachable', statusUpdatedAt: '2027-01-04T08:00:00.000Z' });
+  await openSystemsList({ status: 'reachable', statusUpdatedAt: new Date().toISOString() });
 
-  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+  await act(async () => jest.advanceTimersByTime(5.5 * 60_000));
 
   expect(screen.getByText('5 min ago')).toBeOnTheScreen();
 });
