@@ -20,7 +20,7 @@ function setPickedFile(page: Page, fileName: string, base64: string): Promise<vo
 
 test('layout view and editor', { tag: '@main' }, async ({ page, preview, t, captureScreenshot }) => {
   await preview.openApp(({ settings }) => ({ settings: { ...settings, defaultHome: 'layout' } }));
-  await preview.getControl('Boiler 2').waitFor();
+  await preview.getControl('Filling line 1').waitFor();
   await captureScreenshot('layouts-view');
 
   await preview.pressControl(t('layouts.edit'));
@@ -53,6 +53,10 @@ test('layout zoom, sheets and long names', async ({ page, preview, t, captureScr
   await preview.pressControl(t('common.close'));
   await preview.pressControl(t('layouts.zoomIn'));
   await preview.pressControl(t('layouts.zoomIn'));
+  await page.mouse.move(20, 680);
+  await page.mouse.down();
+  await page.mouse.move(380, 200, { steps: 10 });
+  await page.mouse.up();
   await captureScreenshot('layouts-zoomed');
 
   await preview.pressControl(t('layouts.switch', { name: LONG_NAME }));
@@ -106,4 +110,14 @@ test('layout import', async ({ page, preview, t, captureScreenshot }) => {
   await preview.pressControl(t('common.save'));
   await preview.pressControl(t('common.close'));
   await captureScreenshot('layouts-no-pins');
+});
+
+test('layout on a phone in landscape', async ({ page, preview, t, captureScreenshot }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await preview.openApp(({ settings }) => ({ settings: { ...settings, defaultHome: 'layout' } }));
+  await preview.getControl(t('layouts.zoomIn')).waitFor();
+  await captureScreenshot('layouts-view-landscape');
+
+  await preview.pressControl(t('layouts.edit'));
+  await captureScreenshot('layouts-editor-landscape');
 });

@@ -9,9 +9,10 @@ import { useServices } from '@/contexts/ServicesContext';
 import { MAX_SOURCE_MEGABYTES, MAX_SOURCE_MEGAPIXELS } from '@/layouts/imageLimits';
 import { type ImageRejectionReason, type NormalizationResult, normalizeImage } from '@/layouts/normalizeImage';
 import type { EncodedImage } from '@/services/ImageProcessor';
-import type { PickedFile } from '@/services/Pickers';
+import type { PickedFile, Pickers } from '@/services/Pickers';
 
 import { useDialogs } from './useDialogs';
+import { useSingleFlight } from './useSingleFlight';
 
 const LIMITS = { maxMegabytes: MAX_SOURCE_MEGABYTES, maxMegapixels: MAX_SOURCE_MEGAPIXELS };
 
@@ -54,13 +55,14 @@ export function useImageImport(): (options: ImageImportOptions) => void {
     if (shouldRetry) importImage(options);
   }
 
-  async function importFile(pickFile: () => Promise<PickedFile | null>, options: ImageImportOptions): Promise<void> {
+  // A picker rejects while another one is open.
+  const importFile = useSingleFlight(async (pickFile: Pickers['pickPhoto'], options: ImageImportOptions) => {
     const file = await pickFile().catch(() => reportError('unavailable', options));
     if (!file) return;
     const result = await normalizeWithProgress(file);
     if (result?.status === 'normalized') options.onImport(result.image, file.fileName);
     if (result?.status === 'rejected') await reportError(result.reason, options);
-  }
+  });
 
   function importImage(options: ImageImportOptions): void {
     showActionSheet({

@@ -6,27 +6,31 @@ import { MAX_IMAGE_DIMENSION, MAX_SOURCE_MEGABYTES, MAX_SOURCE_MEGAPIXELS } from
 
 const PHOTO_EXTENSION_PATTERN = /\.(jpe?g|hei[cf])$/i;
 
-/** 6 MB. A drawing compresses to less, so a larger PNG is a scan or a photo. */
-export const MAX_PNG_BASE64_LENGTH = 8_000_000;
+/** 9 MB, so that a setup file can hold several layouts. */
+export const TARGET_BASE64_LENGTH = 12_000_000;
 
 export type ImageRejectionReason = 'unsupported' | 'fileTooLarge' | 'tooManyPixels';
 
 export type NormalizationResult =
   { status: 'normalized'; image: EncodedImage } | { status: 'rejected'; reason: ImageRejectionReason };
 
-function getOutputSize(uprightSize: Size): Size {
-  const scale = Math.min(1, MAX_IMAGE_DIMENSION / Math.max(uprightSize.width, uprightSize.height));
-  const { width, height } = scaleSize(uprightSize, scale);
+function limitSize(size: Size, maxDimension: number): Size {
+  const { width, height } = scaleSize(size, Math.min(1, maxDimension / Math.max(size.width, size.height)));
   return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
 }
 
-/** Prefers PNG for a drawing, because JPEG blurs thin lines and has no transparency. */
 async function encodeImage(imageProcessor: ImageProcessor, { uri, fileName }: PickedFile): Promise<EncodedImage> {
-  if (!PHOTO_EXTENSION_PATTERN.test(fileName)) {
-    const image = await imageProcessor.convertImage(uri, { format: 'png', getOutputSize });
-    if (image.base64.length <= MAX_PNG_BASE64_LENGTH) return image;
+  // JPEG blurs thin lines, and Android turns a transparent background black.
+  const format = PHOTO_EXTENSION_PATTERN.test(fileName) ? 'jpg' : 'png';
+
+  function convertImage(maxDimension: number): Promise<EncodedImage> {
+    return imageProcessor.convertImage(uri, { format, getOutputSize: (size) => limitSize(size, maxDimension) });
   }
-  return imageProcessor.convertImage(uri, { format: 'jpg', getOutputSize });
+
+  const image = await convertImage(MAX_IMAGE_DIMENSION);
+  if (image.base64.length <= TARGET_BASE64_LENGTH) return image;
+  // The encoded length is roughly proportional to the pixel count.
+  return convertImage(Math.max(image.width, image.height) * Math.sqrt(TARGET_BASE64_LENGTH / image.base64.length));
 }
 
 /** Converts a picked file to an upright PNG or JPEG of at most MAX_IMAGE_DIMENSION. Stores nothing. */

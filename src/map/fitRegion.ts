@@ -1,7 +1,7 @@
 import type { MapPosition, MapRegion } from '@/services/Maps';
 
 // Keeps the outermost pins clear of the controls that float above the map.
-const PADDING_FACTOR = 1.6;
+const PADDING_FACTOR = 2;
 // About 300 m.
 const MIN_SPAN = 0.003;
 // Android normalizes the bounds of a 360° span to a span of 0°.

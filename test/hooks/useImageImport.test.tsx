@@ -11,6 +11,14 @@ async function startImport() {
   return app;
 }
 
+async function pressButtonTwice(name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 test.each(['Choose from photos', 'Choose from files'])('"%s" stores a named layout and its image', async (source) => {
   const { services, getStoredData } = await startImport();
 
@@ -78,13 +86,18 @@ test('a failed save keeps the typed name', async () => {
 test('a double tap on Save stores one layout and one file', async () => {
   const { services, getStoredData } = await startImport();
   await pickImage(services);
-  const saveButton = screen.getByRole('button', { name: 'Save' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await pressButtonTwice('Save');
 
   expect(getStoredData().layouts).toHaveLength(1);
   expect(services.files.images.getAllKeys()).toEqual([getStoredData().layouts[0].imageUri]);
+});
+
+test('a double tap on a source starts one import', async () => {
+  const { services } = await startImport();
+  services.pickers.isFailing = true;
+
+  await pressButtonTwice('Choose from files');
+
+  expect(screen.getAllByText('Couldn’t open the file', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { MAX_PNG_BASE64_LENGTH, normalizeImage } from '@/layouts/normalizeImage';
+import { normalizeImage, TARGET_BASE64_LENGTH } from '@/layouts/normalizeImage';
 
 import { createFakeImageProcessor } from '../../dev/fakes/imageProcessor';
 
@@ -28,14 +28,14 @@ test.each([
   expect(await normalizeFile(SIZE, fileName)).toMatchObject({ image: { format } });
 });
 
-test('an image that is too large as PNG is encoded as JPEG', async () => {
+test('an image of four times the target length is scaled to half its dimensions', async () => {
   const imageProcessor = createFakeImageProcessor();
-  const base64 = 'A'.repeat(MAX_PNG_BASE64_LENGTH + 1);
+  const base64 = 'A'.repeat(4 * TARGET_BASE64_LENGTH);
   jest.spyOn(imageProcessor, 'convertImage').mockResolvedValueOnce({ ...SIZE, format: 'png', base64 });
 
   const { image } = await normalizeFile(SIZE, 'aerial.png', imageProcessor);
 
-  expect(image.format).toBe('jpg');
+  expect([image.width, image.height]).toEqual([600, 400]);
 });
 
 test('an image with too many pixels is rejected without being decoded', async () => {

@@ -23,7 +23,7 @@ test('positions on both sides of the antimeridian get a region across it', () =>
     { lat: -14, lng: -172 },
   ]);
 
-  expect(region).toMatchObject({ lng: -177, lngSpan: 16 });
+  expect(region).toMatchObject({ lng: -177, lngSpan: 20 });
 });
 
 test('the region contains every position', () => {

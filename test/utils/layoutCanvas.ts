@@ -58,7 +58,8 @@ export async function panCanvas({ x: translationX, y: translationY }) {
 /** The rendered transform of the zoomed view, whose origin is its center. */
 export function getCanvasTransform() {
   const { width, height, transform } = getAnimatedStyle(screen.getByTestId('root'));
-  return { centerX: width / 2, centerY: height / 2, ...Object.assign({}, ...transform) };
+  const [{ translateX }, { translateY }, { scale }] = transform;
+  return { centerX: width / 2, centerY: height / 2, translateX, translateY, scale };
 }
 
 /** `point` is on screen. As on a device, the gesture reports it in the coordinates of the transformed view. */

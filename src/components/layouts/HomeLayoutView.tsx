@@ -6,10 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { FloatingToolbar } from '@/components/ui/FloatingToolbar';
 import { IconButton } from '@/components/ui/IconButton';
-import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
 import { useLayoutPicker } from '@/hooks/useLayoutPicker';
@@ -20,6 +18,7 @@ import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
 import { getPinnedBookmarks } from '@/layouts/pins';
 import type { Layout } from '@/store/schemas/layout';
 
+import { EmptyViewMessage } from './EmptyViewMessage';
 import { LayoutCanvas } from './LayoutCanvas';
 import { LayoutSwitcher } from './LayoutSwitcher';
 
@@ -35,11 +34,12 @@ export function HomeLayoutView(): ReactNode {
   if (layout) return <SelectedLayout layout={layout} onSwitch={chooseLayout} onEdit={() => editLayout(layout.id)} />;
 
   return (
-    <View style={styles.emptyState}>
-      <StateMessage icon={Factory} title={t('layouts.empty.title')} message={t('layouts.empty.message')}>
-        <Button label={t('layouts.add')} variant="secondary" onPress={chooseLayout} />
-      </StateMessage>
-    </View>
+    <EmptyViewMessage
+      icon={Factory}
+      title={t('layouts.empty.title')}
+      message={t('layouts.empty.message')}
+      action={{ label: t('layouts.add'), onPress: chooseLayout }}
+    />
   );
 }
 
@@ -79,5 +79,4 @@ function SelectedLayout({ layout, onSwitch, onEdit }: SelectedLayoutProps): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  emptyState: { flex: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

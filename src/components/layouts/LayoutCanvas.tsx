@@ -2,8 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { StateMessage } from '@/components/ui/StateMessage';
+import { sizes } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -11,6 +10,7 @@ import { useLayoutActions } from '@/hooks/useLayoutActions';
 import { useViewSize } from '@/hooks/useViewSize';
 import type { Pin } from '@/layouts/clusterPins';
 
+import { EmptyViewMessage } from './EmptyViewMessage';
 import { type LayoutImageProps, ZoomableImage } from './ZoomableImage';
 
 /** Fills its parent with a layout's image and pins, or with a placeholder if the file is missing or unreadable. */
@@ -29,23 +29,20 @@ export function LayoutCanvas<Item extends Pin>(props: LayoutImageProps<Item>): R
     <View
       testID="layout-canvas"
       onLayout={handleLayout}
-      style={[styles.canvas, { backgroundColor: palette.surface, borderColor: palette.border }]}
+      style={[
+        styles.canvas,
+        isMissing && styles.placeholder,
+        { backgroundColor: palette.surface, borderColor: palette.border },
+      ]}
     >
       {isMissing && (
-        <StateMessage
+        <EmptyViewMessage
           icon={ImageOff}
           tone="warning"
-          size="compact"
           title={t('layouts.missingImage.title')}
           message={t('layouts.missingImage.message')}
-        >
-          <Button
-            label={t('layouts.missingImage.action')}
-            variant="secondary"
-            onPress={() => replaceImage(layout)}
-            style={styles.importButton}
-          />
-        </StateMessage>
+          action={{ label: t('layouts.missingImage.action'), onPress: () => replaceImage(layout) }}
+        />
       )}
       {!isMissing && viewSize && (
         <ZoomableImage
@@ -63,5 +60,6 @@ export function LayoutCanvas<Item extends Pin>(props: LayoutImageProps<Item>): R
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, borderTopWidth: 1, overflow: 'hidden' },
-  importButton: { alignSelf: 'center' },
+  // Leaves room for the toolbars that Home draws above the canvas.
+  placeholder: { paddingTop: sizes.touchTarget },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BookmarkRow } from '@/components/bookmarks/BookmarkRow';
 import { CardSegment } from '@/components/ui/Card';
+import { Footer } from '@/components/ui/Footer';
 import { Icon } from '@/components/ui/Icon';
 import { RecyclingList } from '@/components/ui/RecyclingList';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -16,13 +17,15 @@ type UnpinnedBookmarkPanelProps = {
   bookmarks: Bookmark[];
   selectedBookmarkId?: string;
   onSelect: (bookmark: Bookmark) => void;
+  footer: ReactNode;
 };
 
-/** The side panel of the Layout Editor on a tablet. */
+/** The side panel of the Layout Editor on a tablet and in landscape. */
 export function UnpinnedBookmarkPanel({
   bookmarks,
   selectedBookmarkId,
   onSelect,
+  footer,
 }: UnpinnedBookmarkPanelProps): ReactNode {
   const { t } = useLocale();
 
@@ -53,6 +56,7 @@ export function UnpinnedBookmarkPanel({
           }}
         />
       )}
+      <Footer>{footer}</Footer>
     </View>
   );
 }

@@ -50,14 +50,13 @@ export function BookmarkMap({ bookmarks }: { bookmarks: LocatedBookmark[] }): Re
       markers={pins.map(createMarker)}
       onPress={() => setSelectedBookmarkId(null)}
     >
+      {/* The bottom left corner shows the map provider's attribution, which must stay visible. */}
       <FloatingToolbar corner="topRight">
         <IconButton
           icon={List}
           label={t('map.listPins')}
           onPress={() => showBookmarkPicker({ title: t('map.listPins'), bookmarks, onSelect: openBookmark })}
         />
-      </FloatingToolbar>
-      <FloatingToolbar corner="bottomLeft">
         <IconButton
           icon={Maximize}
           label={t('map.showAllPins')}

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
-import { StateMessage } from '@/components/ui/StateMessage';
+import { EmptyViewMessage } from '@/components/layouts/EmptyViewMessage';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
@@ -39,14 +36,6 @@ export function HomeMapView(): ReactNode {
       : { label: t('layouts.editor.addBookmark'), onPress: () => navigation.navigate('BookmarkEditor', {}) };
 
   return (
-    <View style={styles.emptyState}>
-      <StateMessage icon={MapIcon} title={t('map.empty.title')} message={t('map.empty.message')}>
-        <Button {...action} variant="secondary" />
-      </StateMessage>
-    </View>
+    <EmptyViewMessage icon={MapIcon} title={t('map.empty.title')} message={t('map.empty.message')} action={action} />
   );
 }
-
-const styles = StyleSheet.create({
-  emptyState: { flex: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-});

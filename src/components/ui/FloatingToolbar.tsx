@@ -10,12 +10,13 @@ type FloatingToolbarProps = PropsWithChildren<{ corner: 'topLeft' | 'topRight' |
 /** A row of controls above a map or an image. */
 export function FloatingToolbar({ corner, children }: FloatingToolbarProps): ReactNode {
   const palette = usePalette();
+  const colors = {
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
+    boxShadow: `0 1px 4px ${palette.shadow}`,
+  };
 
-  return (
-    <View style={[styles.toolbar, styles[corner], { backgroundColor: palette.surface, borderColor: palette.border }]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.toolbar, styles[corner], colors]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

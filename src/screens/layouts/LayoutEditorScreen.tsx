@@ -21,7 +21,7 @@ import { findRecord } from '@/utils/records';
 
 export function LayoutEditorScreen({ navigation, route }: StackRouteProps<'LayoutEditor'>): ReactNode {
   const { layoutId } = route.params;
-  const { isTablet } = useFormFactor();
+  const { isTablet, isLandscape } = useFormFactor();
   const { t } = useLocale();
   const trySave = useTrySave();
   const layout = useStoreValue((data) => findRecord(data.layouts, layoutId));
@@ -43,22 +43,25 @@ export function LayoutEditorScreen({ navigation, route }: StackRouteProps<'Layou
 
   if (isDeleted) return null;
 
+  const hasSidePanel = isTablet || isLandscape;
+  const saveButton = <Button label={t('common.save')} onPress={handleSave} />;
+
   return (
     <StackScreen
       title={layout.name}
       dismissal="close"
       actions={<LayoutMenuButton layout={layout} />}
       footer={
-        <ButtonRow>
-          {!isTablet && (
+        !hasSidePanel && (
+          <ButtonRow>
             <Button
               label={t('layouts.editor.unpinned', { count: unpinnedBookmarks.length })}
               variant="secondary"
               onPress={editor.showUnpinnedBookmarks}
             />
-          )}
-          <Button label={t('common.save')} onPress={handleSave} />
-        </ButtonRow>
+            {saveButton}
+          </ButtonRow>
+        )
       }
     >
       <View style={styles.columns}>
@@ -72,11 +75,12 @@ export function LayoutEditorScreen({ navigation, route }: StackRouteProps<'Layou
             onImageTap={editor.handleImageTap}
           />
         </View>
-        {isTablet && (
+        {hasSidePanel && (
           <UnpinnedBookmarkPanel
             bookmarks={unpinnedBookmarks}
             selectedBookmarkId={selectedBookmark?.id}
             onSelect={editor.selectBookmark}
+            footer={saveButton}
           />
         )}
       </View>

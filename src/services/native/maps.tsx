@@ -39,6 +39,7 @@ function NativeMapView(props: MapViewProps): ReactNode {
       toolbarEnabled={false}
       poiClickEnabled={false}
       pitchEnabled={false}
+      rotateEnabled={false}
       onPress={handlePress}
       style={StyleSheet.absoluteFill}
     >

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createBookmark } from '../../../dev/fixtures/records';
 import { pressControl } from '../../utils/interactions';
@@ -22,7 +23,23 @@ test('the map starts fitted to the pins', async () => {
     bookmarks: [createBookmark({ lat: 40, lng: 0 }), createBookmark({ lat: 50, lng: 20 })],
   });
 
-  expect(services.maps.lastProps.initialRegion).toEqual({ lat: 45, lng: 10, latSpan: 16, lngSpan: 32 });
+  expect(services.maps.lastProps.initialRegion).toEqual({ lat: 45, lng: 10, latSpan: 20, lngSpan: 40 });
+});
+
+test('Show all pins fits a panned map to the pins again', async () => {
+  await renderMapView();
+  act(() =>
+    fireGestureHandler(
+      getByGestureTestId('map-pan'),
+      [0, 0, 500].map((translationX) => ({ translationX })),
+    ),
+  );
+  const pin = screen.getByRole('button', { name: 'Boiler 2' });
+  expect(pin).not.toHaveStyle({ left: 195 });
+
+  await pressControl('Show all pins');
+
+  expect(pin).toHaveStyle({ left: 195 });
 });
 
 test('the callout of a pin opens the Viewer', async () => {
