@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/palettes';
@@ -7,6 +7,7 @@ import { opacity, radius, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 
 import { AppText } from './AppText';
+import { ButtonRowContext } from './ButtonRow';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 
@@ -47,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
+  const isInRow = use(ButtonRowContext);
   const { foreground, background } = VARIANT_COLORS[variant];
 
   return (
@@ -59,6 +61,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         styles[size],
+        isInRow && styles.inRow,
         background && { backgroundColor: palette[background] },
         pressed && { opacity: opacity.pressed },
         isDisabled && { opacity: opacity.disabled },
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
+  inRow: { flex: 1 },
   regular: { minHeight: sizes.button },
   compact: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },

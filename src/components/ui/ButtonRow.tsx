@@ -1,18 +1,25 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
 
-/** Buttons side by side, in equal widths. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.4;
+
+/** True for a Button that shares its row with others. */
+export const ButtonRowContext = createContext(false);
+
+/** Buttons side by side, in equal sizes. With a large font they are stacked, so that no word is split. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    <View style={isSideBySide ? styles.row : styles.column}>
+      <ButtonRowContext value={isSideBySide}>{children}</ButtonRowContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
+  column: { gap: spacing.sm },
 });
