@@ -30,7 +30,14 @@ type Source = { loadId: string; serverUrl: string; sampleOrigin: string };
 function getIframeStyle(viewWidth: number, fixedWidth: number): CSSProperties {
   const scale = viewWidth > 0 && fixedWidth > 0 ? viewWidth / fixedWidth : 1;
   const size = `${100 / scale}%`;
-  return { position: 'absolute', width: size, height: size, border: 0, scale, transformOrigin: '0 0' };
+  return {
+    position: 'absolute',
+    width: size,
+    height: size,
+    border: 0,
+    transform: `scale(${scale})`,
+    transformOrigin: '0 0',
+  };
 }
 
 /** Shows the dev SCADA server under the origin of a sample system. It ignores the viewport tag and has no zoom. */

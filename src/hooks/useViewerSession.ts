@@ -33,8 +33,8 @@ function useOpenTiming(requestId: string | null, displayType: ViewerDisplay['typ
   }, [displayType, sendDiagnosticEvent]);
 }
 
-/** Runs one web session, and opens `path` once for each `requestId`. The caller is keyed by `system.profileId`. */
-export function useViewerSession(system: System, path: string, requestId: string): ViewerModel {
+/** Runs one web session, and opens `path` once for each `openingId`. The caller is keyed by `system.profileId`. */
+export function useViewerSession(system: System, path: string, openingId: string): ViewerModel {
   const store = useStore();
   const { http, network } = useServices();
   const logins = useSystemLogins();
@@ -42,6 +42,8 @@ export function useViewerSession(system: System, path: string, requestId: string
   const isVisible = useIsScreenActive();
   const handleExternalUrl = useEffectEvent(useOpenExternalUrl());
   const url = resolveBookmarkUrl(system, path);
+  // A corrected path or virtual folder is a new request too.
+  const requestId = `${openingId} ${url}`;
 
   const [session] = useState(() => {
     const login = logins.acquireLogin(system, t('viewer.biometricPrompt', { system: system.name }));

@@ -9,7 +9,8 @@ test('an operator finds a screen, bookmarks it, and logs in at a station', async
 
   await preview.pressControl('Home');
   await preview.pressControl('Browse screens');
-  await getScadaPage(page).getByRole('link', { name: 'Boiler 2' }).click();
+  // Playwright miscalculates the position of a click in a scaled cross-site frame.
+  await getScadaPage(page).getByRole('link', { name: 'Boiler 2' }).press('Enter');
   await expect(page.getByRole('heading', { name: 'Boiler 2' })).toBeVisible();
   await preview.pressControl('Bookmark');
   await preview.pressControl('Save');

@@ -16,7 +16,7 @@ import { createBookmark, createSystem } from '../../dev/fixtures/records';
 export const PAGE_DISPLAY = { type: 'page', loginNotice: null };
 
 /** A device with one system, and a bookmark of screens/boiler. Requires fake timers. */
-export async function createTestDevice({ password = undefined, ...systemFields } = {}) {
+export async function createTestDevice({ password, ...systemFields } = {}) {
   const network = createFakeNetworkMonitor();
   const device = {
     ...createStoreFakes(),
@@ -53,7 +53,7 @@ export function createTestSession(device) {
   };
 }
 
-export async function openTestSession(options = {}, path = undefined) {
+export async function openTestSession(options = {}, path?) {
   const device = await createTestDevice(options);
   const session = createTestSession(device);
   await session.openPath(path);

@@ -20,7 +20,7 @@ export async function openFromHome({ path }) {
 }
 
 /** Renders the app and opens Boiler 2. */
-export async function renderViewer({ password = undefined, services = undefined, ...systemFields } = {}) {
+export async function renderViewer({ password, services, ...systemFields } = {}) {
   const app = await renderApp({
     data: { systems: [createSystem(systemFields)], bookmarks: BOOKMARKS },
     password,

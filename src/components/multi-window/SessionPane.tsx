@@ -35,7 +35,7 @@ export function SessionPane(props: SessionPaneProps): ReactNode {
   const { t } = useLocale();
   const palette = usePalette();
   const { showActionSheet } = useDialogs();
-  const viewer = useViewerSession(system, bookmark.path, `${bookmark.id} ${bookmark.path}`);
+  const viewer = useViewerSession(system, bookmark.path, bookmark.id);
   const screen = useScreenDescription(viewer, bookmark.id);
   const { title: name } = screen;
 

@@ -13,7 +13,9 @@ const SESSION_RETENTION_MS = 5 * 60_000;
 
 export function ViewerScreen({ route: { params }, navigation }: TabRouteProps<'Viewer'>): ReactNode {
   const store = useStore();
-  const system = useStoreValue((data) => findRecord(data.systems, params.systemId));
+  // The Viewer follows an edit of its bookmark.
+  const { systemId, path } = useStoreValue((data) => findRecord(data.bookmarks, params.bookmarkId)) ?? params;
+  const system = useStoreValue((data) => findRecord(data.systems, systemId));
   // Unlike focus, this stays true below an editor or the Scanner.
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Viewer');
   const [expiredRequestId, setExpiredRequestId] = useState<string | null>(null);
@@ -34,5 +36,5 @@ export function ViewerScreen({ route: { params }, navigation }: TabRouteProps<'V
   }, [isOpen, system, navigation]);
 
   if (!system || (!isOpen && expiredRequestId === params.requestId)) return null;
-  return <Viewer key={system.profileId} system={system} request={params} />;
+  return <Viewer key={system.profileId} system={system} request={{ ...params, path }} />;
 }

@@ -7,7 +7,7 @@ import { advanceTime, BOOKMARKS } from '../../utils/viewerInteractions';
 
 jest.useFakeTimers();
 
-async function renderPanes({ password = undefined, ...systemFields } = {}) {
+async function renderPanes({ password, ...systemFields } = {}) {
   const paneSets = [createPaneSet({ bookmarkIds: BOOKMARKS.map(({ id }) => id) })];
   const data = { systems: [createSystem(systemFields)], bookmarks: BOOKMARKS, paneSets };
   const app = await renderApp({ data, password, windowSize: TABLET_SIZE });

@@ -131,3 +131,15 @@ test('opening a screen sends one timing event', async () => {
 
   expect(services.diagnostics.sentEvents.filter(({ operation }) => operation === 'screen_open')).toHaveLength(1);
 });
+
+test('a bookmark that is corrected after "Screen not found" opens its new path', async () => {
+  const services = createFakeServices();
+  Object.assign(services.site, { login: 'none', loadResult: 404 });
+  await renderViewer({ services });
+  await pressControl('Edit bookmark');
+  await fillField('Screen path or link', 'screens/boiler-2');
+
+  await pressControl('Save');
+
+  expect(services.site.requestedUrls.at(-1)).toBe('https://plant-a.local:443/scada/screens/boiler-2');
+});

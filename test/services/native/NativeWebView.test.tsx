@@ -11,7 +11,9 @@ function renderWebView() {
   const ref = createRef();
   const delegate = { handleEvent: jest.fn(), shouldStartLoad: jest.fn(() => false) };
   render(<NativeWebView ref={ref} profileId="profile-1" pageScript="true;" delegate={delegate} />);
-  act(() => ref.current.loadUrl('https://plant-a.local:443/scada/'));
+  act(() => {
+    ref.current.loadUrl('https://plant-a.local:443/scada/');
+  });
   return { delegate, props: WebView.mock.lastCall[0] };
 }
 
