@@ -10,7 +10,7 @@ import { ColorSchemeProvider } from '@/contexts/ColorSchemeContext';
 import { LocaleProvider } from '@/contexts/LocaleContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { StoreContext } from '@/contexts/StoreContext';
-import { useAppFonts } from '@/hooks/useAppFonts';
+import { useAppFonts } from '@/hooks/app/useAppFonts';
 import { createAppExitMonitor } from '@/lock/createAppExitMonitor';
 import { trackSystemUiCalls } from '@/lock/trackSystemUiCalls';
 import type { Services } from '@/services/Services';

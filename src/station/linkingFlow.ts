@@ -1,9 +1,9 @@
 import type { PromptFailure } from '@/services/SecureStore';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 import { StorageWriteError } from '@/store/StorageWriteError';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 
 import { type Credentials, linkAccount, type LinkFailureReason } from './linkAccount';
-import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 import type { StationDependencies } from './StationDependencies';
 import { getStationErrorReason } from './StationError';
 import type { Pairing } from './StationTransport';

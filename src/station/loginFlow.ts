@@ -4,10 +4,10 @@ import { markLinkRevoked } from '@/store/deviceLinks';
 import { recordLoginAttempt } from '@/store/loginAttempts';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 import type { LoginAttempt } from '@/store/schemas/loginAttempt';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 
 import { promptForAssertion } from './promptForAssertion';
 import type { Assertion } from './protocol/assertion';
-import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 import type { StationDependencies } from './StationDependencies';
 import { getStationErrorReason, StationError } from './StationError';
 

@@ -1,8 +1,8 @@
 import type { Bluetooth, BluetoothState, ScanFailure } from '@/services/Bluetooth';
 import type { Unsubscribe } from '@/utils/emitter';
+import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 
 import { createNearbyStationTracker, type NearbyStation } from './nearbyStations';
-import { createStateContainer, type ReadableState } from '@/utils/stateContainer';
 import type { StationTransport } from './StationTransport';
 
 /** How long a scan runs before "none found" is a result. A failed scan restarts after the same time. */

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { palettes } from '@/constants/palettes';
-import { useViewSize } from '@/hooks/useViewSize';
+import { useViewSize } from '@/hooks/layouts/useViewSize';
 import type { MapViewProps } from '@/services/Maps';
 
 import { fitCamera, getVisibleTiles, panCamera, type TileCoordinates, toMapPosition, toViewPoint } from './projection';

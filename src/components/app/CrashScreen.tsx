@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useSupportFiles } from '@/hooks/useSupportFiles';
+import { useSupportFiles } from '@/hooks/settings/useSupportFiles';
 
 import { StandaloneScreen } from './StandaloneScreen';
 

@@ -9,7 +9,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useSupportFiles } from '@/hooks/useSupportFiles';
+import { useSupportFiles } from '@/hooks/settings/useSupportFiles';
 import { useTrySave } from '@/hooks/useTrySave';
 
 import { StandaloneScreen } from './StandaloneScreen';

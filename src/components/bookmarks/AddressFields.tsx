@@ -7,8 +7,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import type { BookmarkForm } from '@/hooks/useBookmarkForm';
-import { useSystemPicker } from '@/hooks/useSystemPicker';
+import type { BookmarkForm } from '@/hooks/bookmarks/useBookmarkForm';
+import { useSystemPicker } from '@/hooks/systems/useSystemPicker';
 import { formatBookmarkPath, resolveBookmarkUrl } from '@/scada/urls';
 import { findRecord } from '@/utils/records';
 

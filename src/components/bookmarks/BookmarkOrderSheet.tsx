@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SortableList } from '@/components/ui/SortableList';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useMoveRecord } from '@/hooks/useMoveRecord';
+import { useMoveRecord } from '@/hooks/bookmarks/useMoveRecord';
 import { reorderBookmarks } from '@/store/bookmarks';
 import type { Bookmark } from '@/store/schemas/bookmark';
 import { sortRecords } from '@/store/sortOrder';

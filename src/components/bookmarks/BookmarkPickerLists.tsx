@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card, CardSegment } from '@/components/ui/Card';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useBookmarkSearch } from '@/hooks/useBookmarkSearch';
+import { useBookmarkSearch } from '@/hooks/bookmarks/useBookmarkSearch';
 import type { Bookmark } from '@/store/schemas/bookmark';
 
 import { BookmarkRow } from './BookmarkRow';

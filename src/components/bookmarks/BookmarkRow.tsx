@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSystemName } from '@/hooks/useSystemName';
+import { useSystemName } from '@/hooks/systems/useSystemName';
 import { formatBookmarkPath } from '@/scada/urls';
 import type { Bookmark } from '@/store/schemas/bookmark';
 import { joinDetails } from '@/utils/text';

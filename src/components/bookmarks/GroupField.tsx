@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useGroupPicker } from '@/hooks/useGroupPicker';
+import { useGroupPicker } from '@/hooks/bookmarks/useGroupPicker';
 import { findRecord } from '@/utils/records';
 
 type GroupFieldProps = { groupId: string | null; onChange: (groupId: string | null) => void };

@@ -13,7 +13,7 @@ import { MapPositionButton } from '@/components/map/MapPositionButton';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { BookmarkForm } from '@/hooks/useBookmarkForm';
+import type { BookmarkForm } from '@/hooks/bookmarks/useBookmarkForm';
 
 // The numeric keypad of iOS has no minus sign.
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

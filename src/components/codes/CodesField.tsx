@@ -15,7 +15,7 @@ import { MAX_CODES_PER_BOOKMARK } from '@/constants/limits';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { useCodeEntry } from '@/hooks/scanner/useCodeEntry';
 import type { CodeInput } from '@/store/schemas/bookmarkCode';
 
 import { CodeRow } from './CodeRow';

@@ -12,8 +12,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
+import { useGroupDialogs } from '@/hooks/bookmarks/useGroupDialogs';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useGroupDialogs } from '@/hooks/useGroupDialogs';
 import type { Group } from '@/store/schemas/group';
 
 type GroupRowProps = { group: Group; isFirst: boolean; isLast: boolean; onMove: (offset: number) => void };

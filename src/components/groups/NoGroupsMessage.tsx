@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useGroupDialogs } from '@/hooks/useGroupDialogs';
+import { useGroupDialogs } from '@/hooks/bookmarks/useGroupDialogs';
 import { useTrySave } from '@/hooks/useTrySave';
 import { addGroups } from '@/store/groups';
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { HomeView } from '@/hooks/useHomeView';
+import type { HomeView } from '@/hooks/bookmarks/useHomeView';
 
 type HomeViewControlProps = { view: HomeView; onChange: (view: HomeView) => void };
 

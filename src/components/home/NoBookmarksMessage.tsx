@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
+import { useSystemPicker } from '@/hooks/systems/useSystemPicker';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
-import { useSystemPicker } from '@/hooks/useSystemPicker';
 
 import { PaneSetSection } from './PaneSetSection';
 

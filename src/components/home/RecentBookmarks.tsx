@@ -7,8 +7,8 @@ import { radius, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
+import { useSystemName } from '@/hooks/systems/useSystemName';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
-import { useSystemName } from '@/hooks/useSystemName';
 import type { Bookmark } from '@/store/schemas/bookmark';
 import { findRecord } from '@/utils/records';
 

@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
+import { useBookmarkPicker } from '@/hooks/bookmarks/useBookmarkPicker';
 import { useDialogs } from '@/hooks/useDialogs';
 import { sortRecords } from '@/store/sortOrder';
 import { findRecord } from '@/utils/records';

@@ -15,7 +15,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useLabelSheet } from '@/hooks/useLabelSheet';
+import { useLabelSheet } from '@/hooks/setup/useLabelSheet';
 import { joinDetails } from '@/utils/text';
 
 import { LabelPreview } from './LabelPreview';

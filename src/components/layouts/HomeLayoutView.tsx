@@ -9,12 +9,12 @@ import { Button } from '@/components/ui/Button';
 import { FloatingToolbar } from '@/components/ui/FloatingToolbar';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
-import { useLayoutPicker } from '@/hooks/useLayoutPicker';
+import { useBookmarkPicker } from '@/hooks/bookmarks/useBookmarkPicker';
+import { useSortedBookmarks } from '@/hooks/bookmarks/useSortedBookmarks';
+import { useLayoutPicker } from '@/hooks/layouts/useLayoutPicker';
+import { usePinChooser } from '@/hooks/layouts/usePinChooser';
+import { useSelectedLayout } from '@/hooks/layouts/useSelectedLayout';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
-import { usePinChooser } from '@/hooks/usePinChooser';
-import { useSelectedLayout } from '@/hooks/useSelectedLayout';
-import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
 import { getPinnedBookmarks } from '@/layouts/pins';
 import type { Layout } from '@/store/schemas/layout';
 

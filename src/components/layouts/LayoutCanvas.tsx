@@ -6,8 +6,8 @@ import { sizes } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useLayoutActions } from '@/hooks/useLayoutActions';
-import { useViewSize } from '@/hooks/useViewSize';
+import { useLayoutActions } from '@/hooks/layouts/useLayoutActions';
+import { useViewSize } from '@/hooks/layouts/useViewSize';
 import type { Pin } from '@/layouts/clusterPins';
 
 import { EmptyViewMessage } from './EmptyViewMessage';

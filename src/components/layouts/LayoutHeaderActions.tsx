@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useLayoutActions } from '@/hooks/useLayoutActions';
-import { useSelectedLayout } from '@/hooks/useSelectedLayout';
+import { useLayoutActions } from '@/hooks/layouts/useLayoutActions';
+import { useSelectedLayout } from '@/hooks/layouts/useSelectedLayout';
 
 export function LayoutHeaderActions(): ReactNode {
   const { layout, editLayout } = useSelectedLayout();

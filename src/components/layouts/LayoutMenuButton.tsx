@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useLayoutActions } from '@/hooks/layouts/useLayoutActions';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useLayoutActions } from '@/hooks/useLayoutActions';
 import type { Layout } from '@/store/schemas/layout';
 
 export function LayoutMenuButton({ layout }: { layout: Layout }): ReactNode {

@@ -8,7 +8,7 @@ import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useOverlays } from '@/contexts/OverlayContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useLayoutPicker } from '@/hooks/useLayoutPicker';
+import { useLayoutPicker } from '@/hooks/layouts/useLayoutPicker';
 import type { LayoutPin } from '@/layouts/pins';
 import { findRecord } from '@/utils/records';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
+import { useSortedBookmarks } from '@/hooks/bookmarks/useSortedBookmarks';
 import { getPinnedBookmarks, type LayoutPin } from '@/layouts/pins';
 import { findRecord } from '@/utils/records';
 

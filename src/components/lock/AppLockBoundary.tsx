@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppLockContext } from '@/contexts/AppLockContext';
 import { usePalette } from '@/contexts/ColorSchemeContext';
-import { useAppLock } from '@/hooks/useAppLock';
+import { useAppLock } from '@/hooks/app/useAppLock';
 import type { AppExitMonitor } from '@/lock/createAppExitMonitor';
 
 import { LockScreen } from './LockScreen';

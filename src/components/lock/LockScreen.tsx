@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useInputBlocking } from '@/hooks/app/useInputBlocking';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useInputBlocking } from '@/hooks/useInputBlocking';
 import type { LockState } from '@/lock/createAppLock';
 
 export function LockScreen({ lockState, onUnlock }: { lockState: LockState; onUnlock: () => void }): ReactNode {

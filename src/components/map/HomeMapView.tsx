@@ -5,8 +5,8 @@ import { type ReactNode, useMemo } from 'react';
 import { EmptyViewMessage } from '@/components/layouts/EmptyViewMessage';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
-import { useSortedBookmarks } from '@/hooks/useSortedBookmarks';
+import { useBookmarkPicker } from '@/hooks/bookmarks/useBookmarkPicker';
+import { useSortedBookmarks } from '@/hooks/bookmarks/useSortedBookmarks';
 import { isLocated } from '@/map/positions';
 
 import { BookmarkMap } from './BookmarkMap';

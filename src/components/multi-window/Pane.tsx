@@ -9,7 +9,7 @@ import { radius, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useBookmarkPicker } from '@/hooks/useBookmarkPicker';
+import { useBookmarkPicker } from '@/hooks/bookmarks/useBookmarkPicker';
 import { useTrySave } from '@/hooks/useTrySave';
 import { assignPane } from '@/store/paneSets';
 import { findRecord } from '@/utils/records';

@@ -15,8 +15,8 @@ import { radius, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useScreenDescription } from '@/hooks/useScreenDescription';
-import { useViewerSession } from '@/hooks/useViewerSession';
+import { useScreenDescription } from '@/hooks/viewer/useScreenDescription';
+import { useViewerSession } from '@/hooks/viewer/useViewerSession';
 import type { Bookmark } from '@/store/schemas/bookmark';
 import type { System } from '@/store/schemas/system';
 

@@ -5,7 +5,7 @@ import { normalizeCodeValue } from '@/bookmarks/codes';
 import { palettes } from '@/constants/palettes';
 import { ColorSchemeContext } from '@/contexts/ColorSchemeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useCameraPermission } from '@/hooks/scanner/useCameraPermission';
 import type { CodeInput } from '@/store/schemas/bookmarkCode';
 
 import { CameraMessage } from './CameraMessage';

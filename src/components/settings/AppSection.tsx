@@ -9,8 +9,8 @@ import { Tile } from '@/components/ui/Tile';
 import { APP_VERSION } from '@/constants/appVersion';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStore } from '@/contexts/StoreContext';
-import { useClearAllData } from '@/hooks/useClearAllData';
-import { useSupportFiles } from '@/hooks/useSupportFiles';
+import { useClearAllData } from '@/hooks/settings/useClearAllData';
+import { useSupportFiles } from '@/hooks/settings/useSupportFiles';
 
 import { SettingsSection } from './SettingsSection';
 

@@ -8,7 +8,7 @@ import { TileServerRow } from '@/components/map/TileServerRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tile } from '@/components/ui/Tile';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/settings/useSettings';
 
 import { OptionRow } from './OptionRow';
 import { SettingsSection } from './SettingsSection';

@@ -8,8 +8,8 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Tile } from '@/components/ui/Tile';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSetAppLockEnabled } from '@/hooks/useSetAppLockEnabled';
-import { useSettings } from '@/hooks/useSettings';
+import { useSetAppLockEnabled } from '@/hooks/settings/useSetAppLockEnabled';
+import { useSettings } from '@/hooks/settings/useSettings';
 
 import { SettingsSection } from './SettingsSection';
 

@@ -14,7 +14,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useSetupExport } from '@/hooks/useSetupExport';
+import { useSetupExport } from '@/hooks/setup/useSetupExport';
 import { COLLECTION_NAMES, MAX_FILE_SIZE_MB, type SetupData } from '@/setup-file/format';
 import { joinDetails } from '@/utils/text';
 

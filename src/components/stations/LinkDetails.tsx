@@ -12,8 +12,8 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useUnlink } from '@/hooks/stations/useUnlink';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useUnlink } from '@/hooks/useUnlink';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 
 type LinkDetailsProps = { link: DeviceLink; onRelink: (link: DeviceLink) => void; onClose: () => void };

@@ -14,7 +14,7 @@ import { Tile } from '@/components/ui/Tile';
 import { sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSystemName } from '@/hooks/useSystemName';
+import { useSystemName } from '@/hooks/systems/useSystemName';
 import type { SignalStrength } from '@/station/nearbyStations';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 import { joinDetails } from '@/utils/text';

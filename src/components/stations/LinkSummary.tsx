@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Tile } from '@/components/ui/Tile';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useSystemName } from '@/hooks/systems/useSystemName';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useSystemName } from '@/hooks/useSystemName';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 
 /** The station and the account of a link or a login that has just succeeded. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { PrerequisiteNotice } from '@/hooks/useBluetoothNotice';
+import type { PrerequisiteNotice } from '@/hooks/stations/useBluetoothNotice';
 
 type PrerequisiteMessageProps = { notice: PrerequisiteNotice; onCancel: () => void };
 

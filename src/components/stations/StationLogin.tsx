@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useBluetoothNotice } from '@/hooks/useBluetoothNotice';
-import { useResultHaptics } from '@/hooks/useResultHaptics';
-import { useStationLogin } from '@/hooks/useStationLogin';
-import { useStationScan } from '@/hooks/useStationScan';
+import { useBluetoothNotice } from '@/hooks/stations/useBluetoothNotice';
+import { useResultHaptics } from '@/hooks/stations/useResultHaptics';
+import { useStationLogin } from '@/hooks/stations/useStationLogin';
+import { useStationScan } from '@/hooks/stations/useStationScan';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 
 import { LinkSummary } from './LinkSummary';

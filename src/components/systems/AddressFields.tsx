@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { SystemForm } from '@/hooks/useSystemForm';
+import type { SystemForm } from '@/hooks/systems/useSystemForm';
 
 const PORT_TEXT_WIDTH = 56;
 

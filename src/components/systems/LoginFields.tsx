@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { SystemForm } from '@/hooks/useSystemForm';
+import type { SystemForm } from '@/hooks/systems/useSystemForm';
 
 /** The fields wrap into two rows where each would be narrower than this. */
 const MIN_FIELD_WIDTH = 165;

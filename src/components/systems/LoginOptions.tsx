@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { SystemForm } from '@/hooks/useSystemForm';
+import type { SystemForm } from '@/hooks/systems/useSystemForm';
 
 export function LoginOptions({ form }: { form: SystemForm }): ReactNode {
   const { t } = useLocale();

@@ -10,8 +10,8 @@ import { Tile } from '@/components/ui/Tile';
 import { radius, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
+import type { SystemTestState } from '@/hooks/systems/useSystemTests';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { SystemTestState } from '@/hooks/useSystemTests';
 import { formatSystemAddress } from '@/scada/address';
 import type { System } from '@/store/schemas/system';
 

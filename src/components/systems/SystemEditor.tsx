@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSystemEditor } from '@/hooks/useSystemEditor';
+import { useSystemEditor } from '@/hooks/systems/useSystemEditor';
 import type { SystemFormContext } from '@/scada/systemForm';
 
 import { AddressFields } from './AddressFields';

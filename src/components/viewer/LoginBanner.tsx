@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useViewerRemedies } from '@/hooks/useViewerRemedies';
-import type { ViewerModel } from '@/hooks/useViewerSession';
+import { useViewerRemedies } from '@/hooks/viewer/useViewerRemedies';
+import type { ViewerModel } from '@/hooks/viewer/useViewerSession';
 import { parseUrl } from '@/scada/urls';
 import type { LoginNotice } from '@/scada/viewer/viewerState';
 

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import type { ViewerModel } from '@/hooks/useViewerSession';
+import type { ViewerModel } from '@/hooks/viewer/useViewerSession';
 
 import { LoginBanner } from './LoginBanner';
 

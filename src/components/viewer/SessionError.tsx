@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useViewerRemedies } from '@/hooks/useViewerRemedies';
-import type { ViewerModel } from '@/hooks/useViewerSession';
+import { useViewerRemedies } from '@/hooks/viewer/useViewerRemedies';
+import type { ViewerModel } from '@/hooks/viewer/useViewerSession';
 import type { ViewerError } from '@/scada/viewer/viewerDisplay';
 import type { Bookmark } from '@/store/schemas/bookmark';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useServices } from '@/contexts/ServicesContext';
-import type { ViewerModel } from '@/hooks/useViewerSession';
+import type { ViewerModel } from '@/hooks/viewer/useViewerSession';
 import type { ScreenDescription } from '@/scada/viewer/describeScreen';
 
 import { SessionBanner } from './SessionBanner';

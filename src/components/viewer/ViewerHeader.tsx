@@ -12,7 +12,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import type { ViewerModel } from '@/hooks/useViewerSession';
+import type { ViewerModel } from '@/hooks/viewer/useViewerSession';
 import type { ScreenDescription } from '@/scada/viewer/describeScreen';
 import { joinDetails } from '@/utils/text';
 

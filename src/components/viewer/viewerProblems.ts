@@ -14,7 +14,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import type { Tone } from '@/constants/palettes';
-import type { RemedyName } from '@/hooks/useViewerRemedies';
+import type { RemedyName } from '@/hooks/viewer/useViewerRemedies';
 import type { ViewerError } from '@/scada/viewer/viewerDisplay';
 import type { LoginNotice } from '@/scada/viewer/viewerState';
 

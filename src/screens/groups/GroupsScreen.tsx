@@ -9,8 +9,8 @@ import { SortableList } from '@/components/ui/SortableList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { useGroupDialogs } from '@/hooks/useGroupDialogs';
-import { useMoveRecord } from '@/hooks/useMoveRecord';
+import { useGroupDialogs } from '@/hooks/bookmarks/useGroupDialogs';
+import { useMoveRecord } from '@/hooks/bookmarks/useMoveRecord';
 import { reorderGroups } from '@/store/groups';
 import { sortRecords } from '@/store/sortOrder';
 

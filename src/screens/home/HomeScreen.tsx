@@ -17,8 +17,8 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
+import { useHomeView } from '@/hooks/bookmarks/useHomeView';
 import { useFormFactor } from '@/hooks/useFormFactor';
-import { useHomeView } from '@/hooks/useHomeView';
 import type { TabRouteProps } from '@/navigation/routes';
 
 const VIEW_COMPONENTS = { list: HomeListView, map: HomeMapView, layout: HomeLayoutView };

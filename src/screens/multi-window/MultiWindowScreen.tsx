@@ -15,8 +15,8 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { WebContentFrame } from '@/components/viewer/WebContentFrame';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useStoreValue } from '@/contexts/StoreContext';
-import { usePaneSetMenu } from '@/hooks/usePaneSetMenu';
 import { useTrySave } from '@/hooks/useTrySave';
+import { usePaneSetMenu } from '@/hooks/viewer/usePaneSetMenu';
 import { updatePaneSet } from '@/store/paneSets';
 import { findRecord } from '@/utils/records';
 

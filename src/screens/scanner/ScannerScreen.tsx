@@ -6,10 +6,10 @@ import { MatchedBookmarksPanel } from '@/components/scanner/MatchedBookmarksPane
 import { ScannerHeader } from '@/components/scanner/ScannerHeader';
 import { UnknownCodePanel } from '@/components/scanner/UnknownCodePanel';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useAssignCode } from '@/hooks/useAssignCode';
+import { useAssignCode } from '@/hooks/scanner/useAssignCode';
+import { useScanner } from '@/hooks/scanner/useScanner';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
-import { useScanner } from '@/hooks/useScanner';
 import type { StackRouteProps } from '@/navigation/routes';
 
 export function ScannerScreen({ navigation }: StackRouteProps<'Scanner'>): ReactNode {

@@ -8,9 +8,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { useSupportFiles } from '@/hooks/settings/useSupportFiles';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useSettings } from '@/hooks/useSettings';
-import { useSupportFiles } from '@/hooks/useSupportFiles';
 
 export function DiagnosticsLogScreen(): ReactNode {
   const { diagnostics } = useServices();

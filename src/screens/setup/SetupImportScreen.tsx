@@ -9,7 +9,7 @@ import { ProgressMessage } from '@/components/ui/ProgressMessage';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useSetupImport } from '@/hooks/useSetupImport';
+import { useSetupImport } from '@/hooks/setup/useSetupImport';
 
 function ImportStep(): ReactNode {
   const { t } = useLocale();

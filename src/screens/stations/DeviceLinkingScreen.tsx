@@ -5,10 +5,10 @@ import { LINKING_STEPS, type LinkingStep, LinkingSteps } from '@/components/stat
 import { SystemStep } from '@/components/stations/linking/SystemStep';
 import { PrerequisiteMessage } from '@/components/stations/PrerequisiteMessage';
 import { useStore, useStoreValue } from '@/contexts/StoreContext';
-import { useBiometricsNotice } from '@/hooks/useBiometricsNotice';
-import { useBluetoothNotice } from '@/hooks/useBluetoothNotice';
-import { useLinkingFlow } from '@/hooks/useLinkingFlow';
-import { useStationScan } from '@/hooks/useStationScan';
+import { useBiometricsNotice } from '@/hooks/stations/useBiometricsNotice';
+import { useBluetoothNotice } from '@/hooks/stations/useBluetoothNotice';
+import { useLinkingFlow } from '@/hooks/stations/useLinkingFlow';
+import { useStationScan } from '@/hooks/stations/useStationScan';
 import type { StackRouteProps } from '@/navigation/routes';
 import { findRecord } from '@/utils/records';
 

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { Tone } from '@/constants/palettes';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useResultHaptics } from '@/hooks/useResultHaptics';
+import { useResultHaptics } from '@/hooks/stations/useResultHaptics';
 import type { LinkingFailureReason } from '@/station/linkingFlow';
 
 const PRESENTATIONS: Record<LinkingFailureReason, { icon: LucideIcon; tone: Tone }> = {

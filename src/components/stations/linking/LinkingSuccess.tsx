@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useResultHaptics } from '@/hooks/useResultHaptics';
+import { useResultHaptics } from '@/hooks/stations/useResultHaptics';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
 
 import { LinkSummary } from '../LinkSummary';

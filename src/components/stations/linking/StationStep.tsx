@@ -12,7 +12,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { Tile } from '@/components/ui/Tile';
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useFreezeDuringTouch } from '@/hooks/useFreezeDuringTouch';
+import { useFreezeDuringTouch } from '@/hooks/stations/useFreezeDuringTouch';
 import type { SelectedStation } from '@/station/linkingFlow';
 import type { ScanState } from '@/station/stationScanner';
 import type { DeviceLink } from '@/store/schemas/deviceLink';
