@@ -9,6 +9,7 @@ import { renderApp } from '../utils/renderApp';
 let server;
 
 beforeAll(async () => {
+  jest.useRealTimers();
   server = await startScadaServer();
 });
 

@@ -6,8 +6,6 @@ import { fillField, pressControl } from '../utils/interactions';
 import { renderApp } from '../utils/renderApp';
 import { openFromHome } from '../utils/viewerInteractions';
 
-jest.useFakeTimers();
-
 test('a new bookmark opens its resolved URL, logged in without a prompt', async () => {
   const { services } = await renderApp({ data: { systems: [createSystem()] } });
   await pressControl('Add bookmark');

@@ -4,8 +4,6 @@ import { createBookmark, createCode, createSystem } from '../../dev/fixtures/rec
 import { pressControl } from '../utils/interactions';
 import { emitCameraFrame, renderScanner } from '../utils/scanner';
 
-jest.useFakeTimers();
-
 const data = {
   systems: [createSystem(), createSystem({ id: 'water-works', name: 'Water Works', host: 'ww-hmi.local' })],
   bookmarks: [

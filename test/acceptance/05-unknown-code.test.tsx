@@ -4,8 +4,6 @@ import { createBookmark, createSystem } from '../../dev/fixtures/records';
 import { pressControl } from '../utils/interactions';
 import { emitCameraFrame, renderScanner } from '../utils/scanner';
 
-jest.useFakeTimers();
-
 const data = { systems: [createSystem()], bookmarks: [createBookmark({ id: 'boiler' })] };
 
 test('scanning the unknown code Z offers to assign it to a bookmark', async () => {

@@ -4,8 +4,6 @@ import { createBookmark, createSystem } from '../../dev/fixtures/records';
 import { pressControl } from '../utils/interactions';
 import { renderScanner } from '../utils/scanner';
 
-jest.useFakeTimers();
-
 const data = { systems: [createSystem()], bookmarks: [createBookmark()] };
 
 describe.each(['denied', 'blocked'])('with the camera permission %s', (permission) => {

@@ -14,8 +14,6 @@ import {
   tapCanvas,
 } from '../utils/layoutCanvas';
 
-jest.useFakeTimers();
-
 const IMAGE_CENTER = { pinX: 0.5, pinY: 0.5 };
 // Off center, so that the pinch moves the pin on screen.
 const FOCAL_POINT = { x: 165, y: 290 };

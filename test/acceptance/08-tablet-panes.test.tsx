@@ -5,8 +5,6 @@ import { pressControl } from '../utils/interactions';
 import { renderApp, TABLET_SIZE } from '../utils/renderApp';
 import { advanceTime, BOOKMARKS } from '../utils/viewerInteractions';
 
-jest.useFakeTimers();
-
 // test/chromium/panes.spec.ts checks that each page is scaled to its pane.
 test('four assigned bookmarks are shown in four independent sessions', async () => {
   const { services } = await renderApp({

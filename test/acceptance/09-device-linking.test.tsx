@@ -1,11 +1,8 @@
-import { createECDH } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
+import { createECDH } from 'node:crypto';
 
 import { pressControl } from '../utils/interactions';
 import { linkBoilerHouse, renderStations } from '../utils/stationScreens';
-
-jest.useFakeTimers();
 
 async function linkWithValidCredentials() {
   const app = await renderStations({ linkedStations: [] });

@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '../utils/interactions';
 import { LOG_IN_LABEL, renderStations } from '../utils/stationScreens';
 
-jest.useFakeTimers();
-
 test('three failed fingerprints show the keyboard fallback and record biometric_failed', async () => {
   const { services, getStoredData } = await renderStations();
   services.biometrics.promptResult = 'failed';

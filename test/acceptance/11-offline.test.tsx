@@ -4,8 +4,6 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { pressControl } from '../utils/interactions';
 import { renderViewer } from '../utils/viewerInteractions';
 
-jest.useFakeTimers();
-
 beforeEach(async () => {
   const services = createFakeServices();
   services.network.setOnline(false);

@@ -4,8 +4,6 @@ import { createBookmark, createCode, createDeviceLink } from '../../dev/fixtures
 import { pressControl } from '../utils/interactions';
 import { openSystemsList, pressSystemAction } from '../utils/systemScreens';
 
-jest.useFakeTimers();
-
 const bookmarks = Array.from({ length: 5 }, (_, index) => createBookmark({ id: `bookmark-${index}` }));
 const codes = bookmarks.slice(0, 3).map(({ id }) => createCode({ bookmarkId: id, value: id }));
 const data = { bookmarks, codes, deviceLinks: [createDeviceLink()] };

@@ -3,8 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../utils/interactions';
 import { pickImage, renderLayoutView } from '../utils/layoutApp';
 
-jest.useFakeTimers();
-
 async function startImport() {
   const app = await renderLayoutView({ layouts: [] });
   await pressControl('Import a layout');

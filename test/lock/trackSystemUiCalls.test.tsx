@@ -3,8 +3,6 @@ import { trackSystemUiCalls } from '@/lock/trackSystemUiCalls';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 
-jest.useFakeTimers();
-
 function createTrackedServices() {
   const fakes = createFakeServices();
   jest.spyOn(fakes.printer, 'printPdf').mockResolvedValue();

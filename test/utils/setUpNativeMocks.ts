@@ -17,3 +17,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// In a hook, because libraries keep the timer functions that they find at import.
+beforeAll(() => {
+  jest.useFakeTimers();
+});

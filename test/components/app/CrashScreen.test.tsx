@@ -8,8 +8,6 @@ import { createSystem } from '../../../dev/fixtures/records';
 import { pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 
-jest.useFakeTimers();
-
 const TITLE = 'Walkdown ran into a problem';
 
 /** The log screen reads the log while it renders, so an error there is a render error. */

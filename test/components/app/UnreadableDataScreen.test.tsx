@@ -6,8 +6,6 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 
-jest.useFakeTimers();
-
 const TITLE = 'Your saved data can’t be read';
 const STORED_TEXT = '{"formatVersion":1,"data":{"systems":[{"host":"plant-a.lo';
 

@@ -5,8 +5,6 @@ import { pressControl } from '../../utils/interactions';
 import { createPinnedBookmark, LAYOUT, pickImage, renderLayoutView } from '../../utils/layoutApp';
 import { layOutCanvas } from '../../utils/layoutCanvas';
 
-jest.useFakeTimers();
-
 const BOOKMARKS = [createPinnedBookmark({ title: 'Boiler 1' }), createPinnedBookmark({ title: 'Boiler 2' })];
 
 test('a counted pin opens a chooser with its screens', async () => {

@@ -4,8 +4,6 @@ import { fillField, pressControl } from '../../utils/interactions';
 import { LAYOUT, pickImage, renderLayoutView } from '../../utils/layoutApp';
 import { getImagePointOnScreen, layOutCanvas, tapCanvas } from '../../utils/layoutCanvas';
 
-jest.useFakeTimers();
-
 async function openLayoutField(options) {
   const app = await renderLayoutView(options);
   await pressControl('Map');

@@ -28,8 +28,6 @@ import {
   tapCanvas,
 } from '../../utils/layoutCanvas';
 
-jest.useFakeTimers();
-
 const ADJACENT_PINS = [
   { id: 'first', title: 'Pump 1', pinX: 0.5, pinY: 0.5 },
   { id: 'second', title: 'Pump 2', pinX: 0.62, pinY: 0.5 },

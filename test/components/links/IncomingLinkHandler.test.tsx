@@ -8,8 +8,6 @@ import { createBookmark, createSystem } from '../../../dev/fixtures/records';
 import { fillField, pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 
-jest.useFakeTimers();
-
 const bookmark = createBookmark({ id: 'boiler' });
 const data = { systems: [createSystem()], bookmarks: [bookmark] };
 

@@ -11,8 +11,6 @@ import { createBookmark, createSystem } from '../../../dev/fixtures/records';
 import { fillField, pressControl } from '../../utils/interactions';
 import { flushUpdates, renderApp } from '../../utils/renderApp';
 
-jest.useFakeTimers();
-
 const LOCK_TITLE = 'Walkdown is locked';
 const data = { systems: [createSystem()], settings: { ...DEFAULT_SETTINGS, appLock: true } };
 

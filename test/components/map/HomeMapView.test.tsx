@@ -5,8 +5,6 @@ import { createBookmark } from '../../../dev/fixtures/records';
 import { pressControl } from '../../utils/interactions';
 import { LOCATED_BOOKMARK, renderMapView, tapMapCenter, TILE_URL_TEMPLATE } from '../../utils/mapApp';
 
-jest.useFakeTimers();
-
 const CALLOUT_TEXT = 'Plant A · screens/boiler';
 
 test('without located bookmarks, the message leads to the editor of a bookmark', async () => {

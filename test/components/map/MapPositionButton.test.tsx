@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../utils/interactions';
 import { LOCATED_BOOKMARK, renderMapView, tapMapCenter } from '../../utils/mapApp';
 
-jest.useFakeTimers();
-
 test('the position tapped on the map is saved with the bookmark', async () => {
   const { getStoredData } = await renderMapView();
   await pressControl('List');

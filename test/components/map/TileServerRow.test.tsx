@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../utils/interactions';
 import { renderMapView, TILE_URL_TEMPLATE } from '../../utils/mapApp';
 
-jest.useFakeTimers();
-
 async function submitAddress(address) {
   await pressControl('Settings', 'tab');
   await pressControl('Map tile server');

@@ -5,8 +5,6 @@ import { completeProgressTask } from '../../utils/completeProgressTask';
 import { pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 
-jest.useFakeTimers();
-
 const defaultBookmarks = [
   createBookmark({ title: 'Boiler 2', groupId: 'service' }),
   createBookmark({ title: 'Filler' }),

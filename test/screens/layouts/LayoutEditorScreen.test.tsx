@@ -6,8 +6,6 @@ import { createPinnedBookmark, LAYOUT, renderLayoutView } from '../../utils/layo
 import { getImagePointOnScreen, layOutCanvas, pinchCanvas, tapCanvas } from '../../utils/layoutCanvas';
 import { TABLET_SIZE } from '../../utils/renderApp';
 
-jest.useFakeTimers();
-
 const POSITION = { pinX: 0.3, pinY: 0.4 };
 const EXPECTED_PIN = { layoutId: LAYOUT.id, pinX: expect.closeTo(0.3, 6), pinY: expect.closeTo(0.4, 6) };
 

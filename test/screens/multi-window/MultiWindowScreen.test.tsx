@@ -5,8 +5,6 @@ import { fillField, pressControl } from '../../utils/interactions';
 import { renderApp, setWindowSize, TABLET_SIZE } from '../../utils/renderApp';
 import { advanceTime, BOOKMARKS } from '../../utils/viewerInteractions';
 
-jest.useFakeTimers();
-
 async function renderPanes({ password, ...systemFields } = {}) {
   const paneSets = [createPaneSet({ bookmarkIds: BOOKMARKS.map(({ id }) => id) })];
   const data = { systems: [createSystem(systemFields)], bookmarks: BOOKMARKS, paneSets };

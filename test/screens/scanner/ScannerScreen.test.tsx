@@ -7,7 +7,6 @@ import { fillField, pressControl } from '../../utils/interactions';
 import { emitCameraFrame, renderScanner } from '../../utils/scanner';
 
 jest.mock('expo-haptics');
-jest.useFakeTimers();
 
 const BOILER_URL = 'https://plant-a.local:443/scada/screens/boiler';
 const SYSTEM_URL = 'https://plant-a.local/scada/valves/v204';

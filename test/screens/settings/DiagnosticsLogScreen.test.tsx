@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../utils/interactions';
 import { openSettings } from './openSettings';
 
-jest.useFakeTimers();
-
 const timing = { type: 'timing', operation: 'screen_open', durationMs: 1234 } as const;
 const crash = { type: 'crash', source: 'global_handler', errorKind: 'type' } as const;
 

@@ -5,8 +5,6 @@ import { palettes } from '@/constants/palettes';
 import { pressControl } from '../../utils/interactions';
 import { openSettings } from './openSettings';
 
-jest.useFakeTimers();
-
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
 test('Default Home stores the selected view', async () => {

@@ -3,8 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressControl } from '../../utils/interactions';
 import { openSettings } from './openSettings';
 
-jest.useFakeTimers();
-
 describe.each([false, true])('with appLock %s', (appLock) => {
   test('a successful prompt toggles the setting', async () => {
     const { getStoredData } = await openSettings({ appLock });

@@ -5,8 +5,6 @@ import { pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 import { openSettings } from './openSettings';
 
-jest.useFakeTimers();
-
 const records = { systems: [createSystem()], bookmarks: [createBookmark()] };
 
 async function openConfirmation(extraRecords = {}) {

@@ -5,7 +5,7 @@ import { completeProgressTask } from '../../utils/completeProgressTask';
 import { pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 
-jest.useFakeTimers({ now: new Date(2027, 0, 9) });
+beforeEach(() => jest.setSystemTime(new Date(2027, 0, 9)));
 
 async function openExport(systems = [createSystem()]) {
   const { services } = await renderApp({ data: { systems } });

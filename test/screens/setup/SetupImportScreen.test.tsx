@@ -8,8 +8,6 @@ import { fillField, pressControl } from '../../utils/interactions';
 import { renderApp } from '../../utils/renderApp';
 import { createPickedFile, createSetupText } from '../../utils/setupFiles';
 
-jest.useFakeTimers();
-
 const boiler = createBookmark();
 const teamData = { systems: [createSystem()], bookmarks: [boiler] };
 const httpSystems = [createSystem({ scheme: 'http', port: 80 })];

@@ -8,8 +8,6 @@ import { createSystem } from '../../../dev/fixtures/records';
 import { fillField, pressControl } from '../../utils/interactions';
 import { advanceTime, linkBoilerHouse, pairWithBoilerHouse, renderStations } from '../../utils/stationScreens';
 
-jest.useFakeTimers();
-
 async function openLinking(options = {}) {
   const app = await renderStations({ linkedStations: [], ...options });
   await pressControl('Link a station');

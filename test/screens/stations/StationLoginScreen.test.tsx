@@ -6,7 +6,6 @@ import { LOGIN_TIMEOUT_MS } from '@/station/bluetoothTransport';
 import { pressControl } from '../../utils/interactions';
 import { advanceTime, linkBoilerHouse, LOG_IN_LABEL, renderStations } from '../../utils/stationScreens';
 
-jest.useFakeTimers();
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
 
 test('one tap and one prompt log in', async () => {

@@ -6,8 +6,6 @@ import { SEARCH_DURATION_MS } from '@/station/stationScanner';
 import { pressControl } from '../../utils/interactions';
 import { advanceTime, LOG_IN_LABEL, renderStations } from '../../utils/stationScreens';
 
-jest.useFakeTimers();
-
 function getStationNames() {
   return screen.getAllByText(/^(Boiler house|Filling line 1|Control room)$/).map(({ props }) => props.children);
 }

@@ -4,8 +4,6 @@ import { act } from '@testing-library/react-native';
 import { pressControl } from '../../utils/interactions';
 import { LOG_IN_LABEL, renderStations } from '../../utils/stationScreens';
 
-jest.useFakeTimers();
-
 // The library builds its table once for each module registry, so this file has one test.
 test('the curve table is built neither at app start nor after the fingerprint', async () => {
   const { calls } = jest.spyOn(ScalarMultiplier.prototype, 'buildWnafTable').mock;

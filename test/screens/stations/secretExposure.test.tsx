@@ -3,8 +3,6 @@ import { createSystem } from '../../../dev/fixtures/records';
 import { pressControl } from '../../utils/interactions';
 import { linkBoilerHouse, LOG_IN_LABEL, renderStations } from '../../utils/stationScreens';
 
-jest.useFakeTimers();
-
 function readAllValues(storage) {
   return storage.getAllKeys().map(storage.getString);
 }

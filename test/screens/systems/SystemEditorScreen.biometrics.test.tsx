@@ -4,8 +4,6 @@ import { handleBasicRequest } from '../../utils/httpResponses';
 import { pressControl } from '../../utils/interactions';
 import { fillNewSystem, openSystemEditor } from '../../utils/systemScreens';
 
-jest.useFakeTimers();
-
 const SWITCH_LABEL = 'Confirm with fingerprint';
 
 test('the switch is off for a new system', async () => {

@@ -4,8 +4,6 @@ import { createHttpResponse, getSentCredentials, handleBasicRequest } from '../.
 import { fillField, pressControl } from '../../utils/interactions';
 import { fillNewSystem, openSystemEditor } from '../../utils/systemScreens';
 
-jest.useFakeTimers();
-
 test.each([
   [createHttpResponse(302), 'The login is checked when a screen opens.'],
   [createHttpResponse(403), 'No access'],

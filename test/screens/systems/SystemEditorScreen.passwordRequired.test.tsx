@@ -4,8 +4,6 @@ import { OPERATOR_ACCOUNT } from '../../../dev/fixtures/accounts';
 import { fillField, pressControl } from '../../utils/interactions';
 import { openSystemEditor, openSystemsList, pressSystemAction } from '../../utils/systemScreens';
 
-jest.useFakeTimers();
-
 async function openEditorFromViewer() {
   const app = await openSystemsList({ requiresBiometrics: true });
   app.services.secureStore.invalidateProtectedEntries();

@@ -3,8 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl } from '../../utils/interactions';
 import { fillNewSystem, openSystemEditor } from '../../utils/systemScreens';
 
-jest.useFakeTimers();
-
 async function typeHost(text) {
   for (let length = 1; length <= text.length; length++) await fillField('Host', text.slice(0, length));
 }

@@ -5,8 +5,6 @@ import { createHttpResponse, handleBasicRequest } from '../../utils/httpResponse
 import { pressControl } from '../../utils/interactions';
 import { openSystemsList, pressSystemAction } from '../../utils/systemScreens';
 
-jest.useFakeTimers();
-
 test('without systems, explains what a system is', async () => {
   await openSystemsList({}, { systems: [] });
 

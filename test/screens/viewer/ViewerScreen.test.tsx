@@ -6,8 +6,6 @@ import { fillField, pressControl } from '../../utils/interactions';
 import { setWindowSize } from '../../utils/renderApp';
 import { advanceTime, FILLER, openFromHome, renderViewer } from '../../utils/viewerInteractions';
 
-jest.useFakeTimers();
-
 async function followLink(services, url) {
   await act(async () => services.site.pages[0].followLink(url));
 }

@@ -3,8 +3,6 @@ import { act, screen } from '@testing-library/react-native';
 import { pressControl } from '../../utils/interactions';
 import { advanceTime, FILLER, openFromHome, renderViewer } from '../../utils/viewerInteractions';
 
-jest.useFakeTimers();
-
 async function openAndCloseViewer() {
   const { services } = await renderViewer({ requiresBiometrics: true });
   await pressControl('Close');

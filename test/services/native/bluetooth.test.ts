@@ -8,7 +8,6 @@ jest.mock('react-native-ble-plx', () => {
   require('react-native').NativeModules.BlePlx = {};
   return jest.requireActual('react-native-ble-plx');
 });
-jest.useFakeTimers();
 
 const isAndroid = Platform.OS === 'android';
 const DEVICE_ID = isAndroid ? 'C4:7C:8D:6A:11:02' : '5B1E0C52-0A3D-4E7F-9C21-7D4A6B8E9F10';
