@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../Files';
+import { listTemporaryDirectories } from './temporaryFiles';
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -25,7 +26,8 @@ export function createNativeFiles(): Files {
     getTileCachePath: () => decodeURIComponent(new URL(tileDirectory.uri).pathname),
     deleteTileCache: () => deleteIfPresent(tileDirectory),
     deleteAllFiles: () => {
-      for (const entry of [imageDirectory, tileDirectory, ...Paths.cache.list()]) deleteIfPresent(entry);
+      for (const directory of [imageDirectory, tileDirectory, ...listTemporaryDirectories()])
+        deleteIfPresent(directory);
     },
   };
 }

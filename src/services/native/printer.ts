@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import type { Printer } from '../Printer';
+import { prepareExportFile } from './temporaryFiles';
 
 // iOS rejects with this code when the user closes the print dialog.
 function isCancellation(error: unknown): boolean {
@@ -13,7 +14,7 @@ export function createNativePrinter(): Printer {
     createPdf: async ({ fileName, html, pageWidthPt, pageHeightPt }) => {
       // Without textZoom, Android scales the text by the device's font size setting.
       const { uri } = await printToFileAsync({ html, width: pageWidthPt, height: pageHeightPt, textZoom: 100 });
-      const namedFile = new File(Paths.cache, fileName);
+      const namedFile = prepareExportFile(fileName);
       await new File(uri).move(namedFile, { overwrite: true });
       return namedFile.uri;
     },

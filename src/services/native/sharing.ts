@@ -1,8 +1,8 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '../Sharing';
+import { prepareExportFile } from './temporaryFiles';
 
 export function createNativeSharing(): Sharing {
   return {
@@ -10,7 +10,7 @@ export function createNativeSharing(): Sharing {
       await Share.share({ message: text });
     },
     shareTextFile: async ({ fileName, mimeType, content }) => {
-      const file = new File(Paths.cache, fileName);
+      const file = prepareExportFile(fileName);
       file.create({ overwrite: true });
       file.write(content);
       await shareAsync(file.uri, { mimeType });

@@ -1,10 +1,17 @@
 import { File, Paths } from 'expo-file-system';
 
 import { createNativeFiles } from '@/services/native/files';
+import { prepareExportFile } from '@/services/native/temporaryFiles';
 
 // jest-expo replaces the native module with the library's in-memory file system.
 const files = createNativeFiles();
 const BASE64 = 'iVBORw0KGgo=';
+
+function createCachedFile(directoryName) {
+  const file = new File(Paths.cache, directoryName, 'entry');
+  file.create({ intermediates: true });
+  return file;
+}
 
 beforeEach(() => files.deleteAllFiles());
 
@@ -36,11 +43,38 @@ test('getTileCachePath returns a path without a scheme', () => {
   expect(files.getTileCachePath()).toMatch(/^\/.+\/tiles\/?$/);
 });
 
-test('deleteAllFiles deletes images and the copies of picked files', async () => {
+test('deleteAllFiles deletes the images', async () => {
   await files.writeImageBase64('plan.png', BASE64);
-  new File(Paths.cache, 'picked.json').write('{}');
 
   files.deleteAllFiles();
 
-  expect([...Paths.document.list(), ...Paths.cache.list()]).toEqual([]);
+  expect(Paths.document.list()).toEqual([]);
+});
+
+test('deleteAllFiles deletes an exported file', () => {
+  const file = prepareExportFile('setup.json');
+  file.write('{}');
+
+  files.deleteAllFiles();
+
+  expect(file.exists).toBe(false);
+});
+
+test.each(['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'])(
+  'deleteAllFiles deletes the cache directory %s',
+  (directoryName) => {
+    const file = createCachedFile(directoryName);
+
+    files.deleteAllFiles();
+
+    expect(file.exists).toBe(false);
+  },
+);
+
+test('deleteAllFiles keeps a cache directory that the OS owns', () => {
+  const file = createCachedFile('Snapshots');
+
+  files.deleteAllFiles();
+
+  expect(file.exists).toBe(true);
 });
