@@ -42,7 +42,7 @@ export async function testConnection(
 ): Promise<ConnectionTestResult> {
   // `URL` percent-encodes spaces and non-ASCII characters in the virtual folder.
   const request = { url: new URL(getBaseUrl(target)).href, timeoutMs: CONNECTION_TEST_TIMEOUT_MS };
-  const result = await http.sendGetRequest(request);
+  const result = await http.sendGetRequest({ ...request, retriesAfterPrompt: true });
   const isChallenge = result.type === 'response' && result.httpStatus === 401;
   const schemes = isChallenge ? parseAuthenticationSchemes(result.authenticateHeader) : [];
 

@@ -3,6 +3,8 @@ export type HttpRequest = {
   timeoutMs: number;
   /** Value of the Authorization header. */
   authorization?: string;
+  /** If iOS fails the request during its local network prompt, it is sent once more after the user has answered. */
+  retriesAfterPrompt?: boolean;
 };
 
 export type ConnectionFailureReason = 'timeout' | 'network' | 'certificate';

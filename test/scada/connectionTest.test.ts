@@ -21,7 +21,13 @@ describe('testConnection', () => {
   test('sends one anonymous request to the base URL with a timeout of 5 s', async () => {
     const { requests } = await runTest(() => createHttpResponse(200));
 
-    expect(requests).toEqual([{ url: 'https://plant-a.local/scada', timeoutMs: 5000 }]);
+    expect(requests).toEqual([{ url: 'https://plant-a.local/scada', timeoutMs: 5000, retriesAfterPrompt: true }]);
+  });
+
+  test('does not allow a retry of the request that holds the password', async () => {
+    const { requests } = await runTest(handleBasicRequest);
+
+    expect(requests[1]).not.toHaveProperty('retriesAfterPrompt');
   });
 
   test.each([
