@@ -16,7 +16,7 @@ export type MapMarker = {
   onPress?: () => void;
 };
 
-export type TileSource = {
+type TileSource = {
   urlTemplate: string;
   /** Viewed tiles are stored here as z/x/y, whichever server they came from. */
   cachePath: string;
@@ -28,7 +28,7 @@ export type MapViewHandle = { showRegion: (region: MapRegion) => void };
 
 export type MapViewProps = {
   ref?: Ref<MapViewHandle>;
-  /** Read on mount only. Without it, the device chooses the region. */
+  /** Read on mount, and when a change of the marker ids, color scheme or tile server recreates the native view. */
   initialRegion?: MapRegion;
   markers: MapMarker[];
   markerColor: string;

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
-import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, type MapPressEvent, Marker, type Region, UrlTile } from 'react-native-maps';
 
-import type { MapPosition, MapRegion, Maps, MapViewProps } from '../Maps';
+import type { MapMarker, MapPosition, MapRegion, Maps, MapViewProps } from '../Maps';
 
 // An older tile is still drawn, and is refreshed in the background.
 const TILE_CACHE_MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
@@ -16,9 +16,20 @@ function toRegion(region: MapRegion): Region {
   return { ...toLatLng(region), latitudeDelta: region.latSpan, longitudeDelta: region.lngSpan };
 }
 
+/** Increments when a marker is added, removed or reordered, unless the map had no marker before. */
+function useMarkerRevision(markers: MapMarker[]): number {
+  const markerIds = markers.map(({ id }) => id).join('\n');
+  const [previous, setPrevious] = useState({ markerIds, revision: 0 });
+  if (markerIds !== previous.markerIds) {
+    setPrevious({ markerIds, revision: previous.markerIds === '' ? previous.revision : previous.revision + 1 });
+  }
+  return previous.revision;
+}
+
 function NativeMapView(props: MapViewProps): ReactNode {
   const { ref, initialRegion, markers, markerColor, colorScheme, tileSource, onPress } = props;
   const mapRef = useRef<MapView>(null);
+  const markerRevision = useMarkerRevision(markers);
 
   useImperativeHandle(ref, () => ({ showRegion: (region) => mapRef.current?.animateToRegion(toRegion(region)) }));
 
@@ -29,8 +40,9 @@ function NativeMapView(props: MapViewProps): ReactNode {
 
   return (
     <MapView
-      // Android reads userInterfaceStyle only when it creates the view.
-      key={colorScheme}
+      // Android reads userInterfaceStyle only when it creates the view. It also overwrites the child at the index
+      // of an inserted one, and ignores a removal while another screen covers the map, which leaves wrong pins.
+      key={`${colorScheme}/${markerRevision}/${tileSource?.urlTemplate}`}
       ref={mapRef}
       userInterfaceStyle={colorScheme}
       initialRegion={initialRegion && toRegion(initialRegion)}
@@ -45,7 +57,6 @@ function NativeMapView(props: MapViewProps): ReactNode {
     >
       {tileSource && (
         <UrlTile
-          key={tileSource.urlTemplate}
           urlTemplate={tileSource.urlTemplate}
           tileCachePath={tileSource.cachePath}
           tileCacheMaxAge={TILE_CACHE_MAX_AGE_SECONDS}

@@ -13,10 +13,13 @@ const coordinate = { latitude: 49, longitude: 8 };
 function renderMap(props) {
   const { MapView } = createNativeMaps();
   const onPress = jest.fn();
-  render(
-    <MapView markers={[]} markerColor="blue" colorScheme="light" tileSource={null} onPress={onPress} {...props} />,
-  );
-  return { onPress };
+  const initialProps = { markers: [], markerColor: 'blue', colorScheme: 'light', tileSource: null, onPress, ...props };
+  render(<MapView {...initialProps} />);
+  return { onPress, updateProps: (changes) => screen.rerender(<MapView {...initialProps} {...changes} />) };
+}
+
+function createMarkers(...ids) {
+  return ids.map((id) => ({ id, label: id, position: { lat: 49, lng: 8 } }));
 }
 
 test('without a Google Maps key, the map is available on iOS only', () => {
@@ -46,6 +49,38 @@ test('a tile source replaces the base map', () => {
 
   expect(screen.root).toHaveProp('mapType', Platform.select({ android: 'none', ios: 'standard' }));
   expect(screen.UNSAFE_getByType('UrlTile')).toHaveProp('shouldReplaceMapContent', true);
+});
+
+test.each([
+  ['inserting a marker', { markers: createMarkers('filler', 'boiler', 'pump') }],
+  ['removing a marker', { markers: createMarkers('boiler') }],
+  ['adding a tile source', { tileSource: TILE_SOURCE }],
+])('%s recreates the native view', (_description, changes) => {
+  const { updateProps } = renderMap({ markers: createMarkers('boiler', 'pump') });
+  const initialView = screen.root;
+
+  updateProps(changes);
+
+  expect(screen.root === initialView).toBe(false);
+});
+
+test('adding the first marker keeps the native view', () => {
+  const { updateProps } = renderMap();
+  const initialView = screen.root;
+
+  updateProps({ markers: createMarkers('draft') });
+
+  expect(screen.root === initialView).toBe(true);
+});
+
+test('moving a marker keeps the native view', () => {
+  const [marker] = createMarkers('draft');
+  const { updateProps } = renderMap({ markers: [marker] });
+  const initialView = screen.root;
+
+  updateProps({ markers: [{ ...marker, position: { lat: 50, lng: 9 } }] });
+
+  expect(screen.root === initialView).toBe(true);
 });
 
 test('a press on the map reports its position', () => {
