@@ -10,5 +10,6 @@ export type DevEnvironment = {
   fakes: FakeServices;
   /** Holds the state of the fakes and of the dev entry, apart from the app's own storage. */
   disk: KeyValueStorage;
+  /** Where a phone reaches the dev SCADA server. In the browser, the fakes map the sample hosts to it. */
   serverAddress?: Omit<SystemAddress, 'virtualFolder'>;
 };

@@ -10,6 +10,8 @@ const config: ExpoConfig = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  // A development build reads this file instead of its embedded config, so the variable must be that of the build.
+  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY?.trim()) },
 };
 
 export default config;

@@ -8,7 +8,7 @@ const INITIAL_DATA_KEY = 'dev.initial-data';
 export type InitialData = 'sample' | 'empty';
 
 export async function resetInstallation(environment: DevEnvironment, initialData: InitialData): Promise<void> {
-  const { services, fakes, disk, serverAddress } = environment;
+  const { services, disk } = environment;
   const secrets = createIndexedSecureStore(services.secureStore);
 
   for (const secretRef of await secrets.listSecretRefs()) await secrets.deleteSecret(secretRef);
@@ -16,7 +16,7 @@ export async function resetInstallation(environment: DevEnvironment, initialData
   for (const key of disk.getAllKeys()) disk.removeKey(key);
   services.files.deleteAllFiles();
 
-  if (initialData === 'sample') await installSampleData({ services, bluetooth: fakes.bluetooth, serverAddress });
+  if (initialData === 'sample') await installSampleData(environment);
   disk.setString(INITIAL_DATA_KEY, initialData);
 }
 
