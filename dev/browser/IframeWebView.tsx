@@ -104,9 +104,9 @@ export function IframeWebView({ ref, profileId, pageScript, delegate }: WebViewP
   }, [loadError]);
 
   useEffect(() => {
-    const listener = (event: MessageEvent<BridgeMessage>): void => handleBridgeMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const handleMessage = (event: MessageEvent<BridgeMessage>): void => handleBridgeMessage(event);
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
   }, []);
 
   return (

@@ -1,6 +1,6 @@
 import type { BiometricAvailability, BiometricKind, Biometrics } from '@/services/Biometrics';
 
-export type PromptResult = 'success' | 'canceled' | 'failed' | 'lockout';
+type PromptResult = 'success' | 'canceled' | 'failed' | 'lockout';
 
 export type FakeBiometrics = Biometrics & {
   kind: BiometricKind;

@@ -38,7 +38,7 @@ export type FakeServices = Services &
     site: ScriptedSite;
   };
 
-/** `disk` holds the state that survives a restart: records, secrets, files and the stations' links. */
+/** `disk` holds the state that persists across restarts: records, secrets, files and the stations' links. */
 export function createFakeServices(disk: KeyValueStorage = createMemoryStorage()): FakeServices {
   const storeFakes = createStoreFakes(disk);
   const network = createFakeNetworkMonitor();

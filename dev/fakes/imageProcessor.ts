@@ -2,7 +2,7 @@ import type { ImageProcessor, Size } from '@/services/ImageProcessor';
 
 import { canvasImageProcessor } from '../browser/canvasImageProcessor';
 
-export type FakeImage = Size & {
+type FakeImage = Size & {
   /** The EXIF orientation swaps width and height. */
   isRotated?: boolean;
 };

@@ -1,17 +1,15 @@
 import type { NetworkMonitor } from '@/services/NetworkMonitor';
-import { createEmitter } from '@/utils/emitter';
+import { createStateContainer } from '@/utils/stateContainer';
 
 export type FakeNetworkMonitor = NetworkMonitor & { setOnline: (isOnline: boolean) => void };
 
 export function createFakeNetworkMonitor(): FakeNetworkMonitor {
-  const changes = createEmitter<boolean>();
-  let hasNetwork = true;
+  const { getState, setState, subscribe } = createStateContainer(true);
   return {
-    isOnline: () => hasNetwork,
-    subscribe: changes.subscribe,
+    isOnline: getState,
+    subscribe,
     setOnline: (isOnline) => {
-      hasNetwork = isOnline;
-      changes.emit(isOnline);
+      if (isOnline !== getState()) setState(isOnline);
     },
   };
 }

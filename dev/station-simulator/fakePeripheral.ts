@@ -31,7 +31,7 @@ export function createFakePeripheral(station: StationSimulator, options: RadioOp
   let connection: ActiveConnection | null = null;
   let listener: NotificationListener | null = null;
 
-  function disconnect(): void {
+  function closeConnection(): void {
     connection?.session.close();
     connection = null;
     listener?.onDisconnect();
@@ -59,10 +59,10 @@ export function createFakePeripheral(station: StationSimulator, options: RadioOp
     isConnected: () => connection !== null,
     connect: () => {
       // Android drops an existing connection first.
-      disconnect();
-      connection = { ...createFrameReader(), session: station.openSession({ disconnect }) };
+      closeConnection();
+      connection = { ...createFrameReader(), session: station.openSession({ disconnect: closeConnection }) };
     },
-    disconnect,
+    disconnect: closeConnection,
     subscribeToChunks: (newListener) => {
       listener = newListener;
       return () => {
@@ -73,7 +73,7 @@ export function createFakePeripheral(station: StationSimulator, options: RadioOp
       try {
         handleChunk(chunk);
       } catch (error) {
-        disconnect();
+        closeConnection();
         throw error;
       }
     },

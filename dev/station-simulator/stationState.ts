@@ -7,7 +7,7 @@ import { createEmitter, type Unsubscribe } from '@/utils/emitter';
 export const STATION_BEHAVIORS = ['normal', 'timeout', 'refuse', 'busy'] as const;
 
 /** `publicKey` is hexadecimal. */
-export type RegisteredKey = { linkId: string; accountName: string; publicKey: string };
+type RegisteredKey = { linkId: string; accountName: string; publicKey: string };
 
 export type StationDisplay = { verificationCode: string | null; loggedInAccountName: string | null };
 

@@ -15,7 +15,7 @@ const HEMISPHERE_PATTERNS = { lat: /[NS]/, lng: /[EWO]/ };
 export type Axis = keyof typeof MAX_DEGREES;
 export type CoordinateTexts = Record<Axis, string>;
 
-export type CoordinateResult =
+type CoordinateResult =
   | { status: 'valid'; degrees: number }
   | { status: 'missing' | 'malformed' | 'ambiguous_pair' | 'out_of_range' | 'minutes_out_of_range' }
   | { status: 'ambiguous_hemisphere' | 'sign_with_hemisphere' | 'wrong_axis' };

@@ -3,8 +3,8 @@ import { getCodeKey } from './codes';
 /** Longer than the gaps that autofocus and motion blur leave between two detections of a label in view. */
 export const OUT_OF_VIEW_TIMEOUT_MS = 1000;
 
-export type ScanFilter = {
-  /** Call it for every detection, also while `isPaused`, so that the filter knows which codes are still in view. */
+type ScanFilter = {
+  /** Call it for every detection, also while `isPaused`, so that the filter tracks which codes are still in view. */
   acceptDetection: (value: string, options: { isPaused: boolean }) => boolean;
 };
 

@@ -1,7 +1,7 @@
 const SCHEME_PATTERN = /^walkdown:/i;
 const DEEP_LINK_PATTERN = /^walkdown:\/\/open\/?\?([^#]*)(#.*)?$/i;
 
-export type DeepLinkTarget = { systemId: string; path: string };
+type DeepLinkTarget = { systemId: string; path: string };
 
 export function createDeepLink({ systemId, path }: DeepLinkTarget): string {
   return `walkdown://open?${new URLSearchParams({ system: systemId, path }).toString()}`;

@@ -23,7 +23,7 @@ const AUTHORITY_PATTERN = /^[/\\]{2}|^(\d+(\.\d+){3}|\[[\da-f]*:[\da-f:]+\](:\d+
 const LEADING_SLASH_PATTERN = /^[/\\]/;
 const LITERAL_PERCENT_PATTERN = /%(?![\da-f]{2})/gi;
 
-export type PathInputResult =
+type PathInputResult =
   | { status: 'valid'; system: System; path: string }
   | { status: 'outside_virtual_folder' | 'repeated_virtual_folder'; system: System }
   | { status: 'too_long' | 'multiple_lines' | 'surrounding_text' | 'malformed_link' }

@@ -47,7 +47,7 @@ export function createAppExitMonitor(lifecycle: AppLifecycle): AppExitMonitor {
     }
   }
 
-  function subscribe(onExit: () => void): Unsubscribe {
+  function subscribeToExits(onExit: () => void): Unsubscribe {
     let previousState = lifecycle.getState();
 
     return lifecycle.subscribe((state) => {
@@ -66,7 +66,7 @@ export function createAppExitMonitor(lifecycle: AppLifecycle): AppExitMonitor {
   }
 
   return {
-    subscribe,
+    subscribe: subscribeToExits,
     trackSystemUi,
     trackSystemUiLaunch: async (launchSystemUi) => {
       await trackSystemUi(launchSystemUi);

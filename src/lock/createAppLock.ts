@@ -7,7 +7,7 @@ import type { AppExitMonitor } from './createAppExitMonitor';
 /** Every state but `unlocked` is locked. After an unsuccessful prompt, the state is that prompt's result. */
 export type LockState = 'unlocked' | 'prompt_required' | 'authenticating' | Exclude<AuthenticationResult, 'success'>;
 
-export type AppLock = ReadableState<LockState> & {
+type AppLock = ReadableState<LockState> & {
   /** Has no effect while the app lock setting is off. */
   lockApp: () => void;
   unlockApp: (prompt: AuthenticationPrompt) => Promise<void>;

@@ -7,7 +7,7 @@ const MAX_HOST_LENGTH = 253;
 const HOST_NAME_PATTERN = /^[\w-]+(\.[\w-]+)*\.?$/;
 const IPV6_PATTERN = /^(?:\[([\da-f:.]+)\]|([\da-f.]*:[\da-f:.]+))$/;
 
-export type HostParseResult =
+type HostParseResult =
   { status: 'valid'; host: string } | { status: 'empty' | 'non_ascii' | 'invalid_ip_address' | 'malformed' };
 
 /** Text copied from a PDF or a chat often holds soft hyphens, zero-width spaces or direction marks. */

@@ -6,7 +6,7 @@ export type BluetoothState = 'unknown' | 'ready' | 'off' | 'permission_required'
 /** Android 11 and earlier scan only while location services are on. */
 export type ScanFailure = 'location_off' | 'scan_failed';
 
-export type Advertisement = {
+type Advertisement = {
   /** Assigned by the OS, and not stable over time. */
   deviceId: string;
   rssi: number;

@@ -1,7 +1,7 @@
 export type Size = { width: number; height: number };
 
 /** Also the file name extension. */
-export type ImageFormat = 'png' | 'jpg';
+type ImageFormat = 'png' | 'jpg';
 
 export type EncodedImage = Size & { format: ImageFormat; base64: string };
 

@@ -1,6 +1,7 @@
 import { getBaseUrl } from '@/scada/urls';
 import type { Bookmark } from '@/store/schemas/bookmark';
 import type { System, SystemAddress } from '@/store/schemas/system';
+import { UNTESTED_STATE } from '@/store/systems';
 import { createId } from '@/utils/createId';
 import { indexRecords } from '@/utils/records';
 
@@ -24,10 +25,7 @@ function toSystem(entry: SystemEntry, localSystem: System | undefined): System {
     username: localSystem?.username ?? '',
     secretRef: null,
     requiresBiometrics: false,
-    status: 'untested',
-    statusUpdatedAt: null,
-    loginState: 'ready',
-    usesHttpAuthentication: false,
+    ...UNTESTED_STATE,
     profileId: createId(),
     createdAt: localSystem?.createdAt ?? new Date().toISOString(),
   };
@@ -69,7 +67,7 @@ function findReplacementIds<Item extends { id: string }>(
   return replacementIds;
 }
 
-/** The file wins for each record that it contains. Other local records stay. */
+/** Each record of the file overwrites its local counterpart. Other local records are kept. */
 export function mergeSetup(local: SetupData, imported: ImportedRecords): SetupData {
   const replacementGroupIds = findReplacementIds(local.groups, imported.groups, getUniqueGroupKey);
   const replacementCodeIds = findReplacementIds(local.codes, imported.codes, getUniqueCodeKey);

@@ -8,7 +8,7 @@ import { getImageExtension, readLayoutImage } from './images';
 import type { LayoutEntry } from './setupFileSchema';
 
 /** `newImage` is the base64 content to write to `layout.imageUri`, or null if there is nothing to write. */
-export type ResolvedLayout = { layout: Layout; newImage: string | null };
+type ResolvedLayout = { layout: Layout; newImage: string | null };
 
 async function resolveLayout(
   entry: LayoutEntry,

@@ -30,7 +30,7 @@ export function openConnection(bluetooth: Bluetooth, deviceId: string): Connecti
     bluetooth.disconnect(deviceId);
   }
 
-  function close(): void {
+  function closeConnection(): void {
     closeWithError(new StationError('disconnected', 'Connection is closed'));
   }
 
@@ -51,7 +51,7 @@ export function openConnection(bluetooth: Bluetooth, deviceId: string): Connecti
     try {
       const { mtu } = await bluetooth.connect(deviceId);
       if (!isOpen) return null;
-      const listener = { onValue: handleChunk, onDisconnect: close };
+      const listener = { onValue: handleChunk, onDisconnect: closeConnection };
       unsubscribe = bluetooth.subscribeToValues(deviceId, RESPONSE_CHARACTERISTIC, listener);
       return mtu;
     } catch (error) {
@@ -85,5 +85,5 @@ export function openConnection(bluetooth: Bluetooth, deviceId: string): Connecti
     return response.finally(() => clearTimeout(timer));
   }
 
-  return { isOpen: () => isOpen, sendRequest, close };
+  return { isOpen: () => isOpen, sendRequest, close: closeConnection };
 }

@@ -23,7 +23,7 @@ type LinkOutcome =
 
 type LinkRequest = Credentials & { pairing: Pairing; systemId: string; promptMessage: string; onKeyStored: () => void };
 
-/** Tells the station that the phone has stored the link, so that it can delete the key that this one replaces. */
+/** Notifies the station that the phone has stored the link, so that it can delete the key that this one replaces. */
 async function confirmLink(
   { transport, random }: StationDependencies,
   { pairing: { stationId, stationPublicKey }, accountName }: LinkRequest,

@@ -23,7 +23,7 @@ type LoginOutcome =
 
 export type LoginState = { status: 'connecting' | 'prompting' | 'sending' } | LoginOutcome;
 
-export type LoginFlow = ReadableState<LoginState> & {
+type LoginFlow = ReadableState<LoginState> & {
   /** Does nothing while an attempt runs. The state holds the outcome even if storing it rejects. */
   startAttempt: (promptMessage: string) => Promise<void>;
   cancelAttempt: () => void;

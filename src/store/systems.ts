@@ -16,7 +16,7 @@ type PasswordFailure = { status: 'missing' } | PromptFailure;
 
 type Origin = Omit<SystemAddress, 'virtualFolder'>;
 
-const UNTESTED_STATE = {
+export const UNTESTED_STATE = {
   status: 'untested',
   statusUpdatedAt: null,
   loginState: 'ready',

@@ -1,6 +1,6 @@
 type RateLimit = { maxEventCount: number; windowMs: number };
 
-export type RateLimiter = {
+type RateLimiter = {
   recordEvent: () => void;
   /** The time until another event is within the limit, or 0. */
   getDelayMs: () => number;

@@ -49,7 +49,7 @@ test('a picker that fails gets a message', async () => {
   expect(screen.getByRole('heading', { name: 'Couldn’t open the file' })).toBeOnTheScreen();
 });
 
-test('cancelling the conversion asks for no name', async () => {
+test('canceling the conversion asks for no name', async () => {
   const { services } = await startImport();
   services.imageProcessor.isPaused = true;
   await pickImage(services);
@@ -60,7 +60,7 @@ test('cancelling the conversion asks for no name', async () => {
   expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
 });
 
-test('cancelling the name prompt leaves no file', async () => {
+test('canceling the name prompt leaves no file', async () => {
   const { services } = await startImport();
   await pickImage(services);
 

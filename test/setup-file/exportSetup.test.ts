@@ -40,7 +40,7 @@ test('an import into an empty app reproduces the exported records', async () => 
   });
 });
 
-test('any stored path survives an export and an import', async () => {
+test('any stored path is unchanged after an export and an import', async () => {
   const storedPaths = pathArbitrary
     .map((text) => normalizeBookmarkPath(createSystem(), text))
     .filter((path) => path !== null);
@@ -58,7 +58,7 @@ test('any stored path survives an export and an import', async () => {
   );
 });
 
-test('a scanned code with a replacement character survives an export and an import', async () => {
+test('a scanned code with a replacement character is unchanged after an export and an import', async () => {
   const codes = [createCode({ bookmarkId: 'boiler', value: 'P\uFFFD101' })];
   const text = await createSetupText({ systems, bookmarks: [createBookmark({ id: 'boiler' })], codes });
 

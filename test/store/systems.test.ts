@@ -69,7 +69,7 @@ describe('password', () => {
   });
 
   test.each([{ scheme: 'http' }, { host: 'plant-b.local' }, { port: 8443 }, { username: '' }])(
-    'the stored password does not survive the change %j',
+    'the stored password is deleted after the change %j',
     async (changes) => {
       const { saveChanges, getStoredSystem, getPasswords } = await setUpStore();
 

@@ -6,11 +6,11 @@ const TILE_SIZE = 256;
 const MAX_LATITUDE = 85;
 
 /** `center` is in Web Mercator coordinates from 0 to 1. `worldSize` is the width of the whole map in dp. */
-export type MapCamera = { center: Point; worldSize: number };
+type MapCamera = { center: Point; worldSize: number };
 
 export type TileCoordinates = { z: number; x: number; y: number };
 
-export type VisibleTile = TileCoordinates & { frame: Size & { left: number; top: number } };
+type VisibleTile = TileCoordinates & { frame: Size & { left: number; top: number } };
 
 function toMercatorPoint({ lat, lng }: MapPosition): Point {
   const latRadians = (Math.min(Math.max(lat, -MAX_LATITUDE), MAX_LATITUDE) * Math.PI) / 180;

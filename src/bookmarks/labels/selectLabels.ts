@@ -16,7 +16,7 @@ export type Label = { title: string; systemName: string; link: string };
 
 type LabelSource = Pick<AppData, 'systems' | 'groups' | 'bookmarks'>;
 
-export type LabelSelection = {
+type LabelSelection = {
   /** In Home order. */
   labels: Label[];
   /** Labels whose link is too long for a QR code that a phone can read. */

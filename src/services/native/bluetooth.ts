@@ -64,7 +64,7 @@ function createThrottledStartScan(): Bluetooth['startScan'] {
   };
 }
 
-async function connect(deviceId: string): Promise<{ mtu: number }> {
+async function connectDevice(deviceId: string): Promise<{ mtu: number }> {
   await getManager().connectToDevice(deviceId, {});
   await getManager().discoverAllServicesAndCharacteristicsForDevice(deviceId);
   // iOS ignores the request and reports the MTU that it has negotiated.
@@ -114,7 +114,7 @@ export function createNativeBluetooth(): Bluetooth {
     // iOS has no public link to its Bluetooth page.
     openSettings: (page) => (isAndroid ? Linking.sendIntent(ANDROID_SETTINGS_ACTIONS[page]) : Linking.openSettings()),
     startScan: isAndroid ? createThrottledStartScan() : startScan,
-    connect,
+    connect: connectDevice,
     disconnect: (deviceId) => void getManager().cancelDeviceConnection(deviceId).catch(ignoreTeardownError),
     writeValue: async (deviceId, { serviceUuid, uuid }, value) => {
       await getManager().writeCharacteristicWithResponseForDevice(deviceId, serviceUuid, uuid, base64.encode(value));

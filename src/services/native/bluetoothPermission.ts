@@ -9,14 +9,14 @@ type BluetoothPermission = {
 
 /** react-native-ble-plx neither checks nor requests the runtime permissions of Android. */
 export function createBluetoothPermission(): BluetoothPermission {
-  // iOS asks by itself and reports a refusal as the adapter state Unauthorized.
+  // iOS prompts by itself and reports a refusal as the adapter state Unauthorized.
   if (Platform.OS !== 'android') return { getStatus: async () => 'granted', requestPermission: async () => {} };
 
   const permissions: Permission[] =
     Platform.Version >= ANDROID_12_API_LEVEL
       ? ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']
       : ['android.permission.ACCESS_FINE_LOCATION'];
-  // Only the result of a request tells that Android no longer shows the prompt.
+  // Only the result of a request indicates that Android no longer shows the prompt.
   let isPromptDisabled = false;
 
   return {

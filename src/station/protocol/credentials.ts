@@ -7,7 +7,7 @@ import { encodeFields, encodeLabeledFields } from './encoding';
 
 export const IV_BYTES = 12;
 
-/** `linkId` stays the same across relinks. It tells the station which earlier key to replace. */
+/** `linkId` stays the same across relinks. It identifies the earlier key that the station replaces. */
 export type LinkCredentials = { password: string; linkId: string };
 
 /** The ciphertext is valid only together with this `publicKey` and this `accountName`. */

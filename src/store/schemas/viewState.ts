@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Interface state that survives a restart. Readers ignore an id whose record no longer exists. */
+/** Interface state that persists across restarts. Readers ignore an id whose record no longer exists. */
 export const viewStateSchema = z.object({
   /** null stands for "Ungrouped". */
   collapsedGroupIds: z.array(z.string().nullable()),

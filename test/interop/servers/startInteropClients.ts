@@ -14,7 +14,7 @@ export async function startInteropClients(): Promise<{ clients: InteropClient[];
     dashboard1: startNodeRed('dashboard1'),
   };
 
-  async function close(): Promise<void> {
+  async function closeServers(): Promise<void> {
     await Promise.all(Object.values(servers).map((server) => server.close()));
   }
 
@@ -26,9 +26,9 @@ export async function startInteropClients(): Promise<{ clients: InteropClient[];
       createDashboard2Client(servers.dashboard2),
       createDashboard1Client(servers.dashboard1),
     ]);
-    return { clients, close };
+    return { clients, close: closeServers };
   } catch (error) {
-    await close();
+    await closeServers();
     throw error;
   }
 }
