@@ -8,6 +8,10 @@ import { resetInstallation } from '../../dev/resetInstallation';
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '127.0.0.1:8081' } }));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-local-authentication', () => ({
+  ...jest.requireActual('expo-local-authentication'),
+  supportedAuthenticationTypesAsync: async () => [],
+}));
 jest.mock('expo-secure-store', () => ({ getItemAsync: async () => null, setItemAsync: jest.fn() }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-nitro-modules', () => ({}));
