@@ -1,55 +1,28 @@
+import { isLoginUrl } from '@/scada/login/isLoginUrl';
+
 import { type CredentialForm, hasEmptyOtherField } from './credentialForm';
-import { getAncestors, getAttributeText, getDescendants, getOwnText, isDialog, isVisible } from './dom';
-import { findFields, getLabelText, isNamedAsUsername, isSelect } from './fields';
+import { getAttributeText } from './dom';
+import { getLabelText, isNamedAsAccount, isNamedAsUsername, isSelect } from './fields';
+import { type FormContext, hasScreenText, readFormContext } from './formContext';
 import {
   DEVICE_WORDING,
   LOGIN_ADDRESS,
+  LOGIN_NOTE_WORDING,
   LOGIN_WORDING,
   normalizeIdentifier,
-  normalizeText,
   OTHER_PURPOSE_WORDING,
+  removeWording,
+  UNRELATED_LOGIN_WORDING,
 } from './wording';
 
 /** `login` may be filled automatically, `possible_login` only on request, and `other` never. */
 export type FormPurpose = 'login' | 'possible_login' | 'other';
 
-/** An ancestor with more text than this is the surrounding screen, and no longer describes the form. */
-const MAX_CONTEXT_TEXT_LENGTH = 400;
-
-const HEADING_SELECTOR = 'h1, h2, h3, h4, h5, h6, legend, [role="heading"], [class*="title" i]';
-
-/** The visible text in `parent`. Links and buttons are left out: "Change password" may be offered beside a login. */
-function getText(parent: Element, isIncluded: (element: Element) => boolean = () => true): string {
-  const elements = [parent, ...getDescendants(parent)].filter(
-    (element) => getOwnText(element).trim() && !element.closest('a, button, nav') && isIncluded(element),
-  );
-  const texts = elements.filter(isVisible).map(getOwnText);
-  return normalizeText([parent.getAttribute('aria-label'), ...texts].join(' '));
-}
-
-/** The dialog, card or small page around the form. */
-function findContext(root: Element): Element {
-  const ancestors = getAncestors(root);
-  const dialog = [root, ...ancestors].find(isDialog);
-  if (dialog) return dialog;
-
-  const fieldCount = findFields(root).length;
-  let context = root;
-  for (const ancestor of ancestors) {
-    if (findFields(ancestor).length > fieldCount) break;
-    if (ancestor.localName !== 'form' && getText(ancestor).length > MAX_CONTEXT_TEXT_LENGTH) break;
-    context = ancestor;
-  }
-  return context;
-}
-
-/** The last heading before a form that has no heading of its own. */
-function getPrecedingHeadingText(context: Element): string {
-  if (isDialog(context) || context.querySelector(HEADING_SELECTOR)) return '';
-  const headings = Array.from(context.ownerDocument.querySelectorAll(HEADING_SELECTOR)).filter(
-    (heading) => heading.compareDocumentPosition(context) === Node.DOCUMENT_POSITION_FOLLOWING && isVisible(heading),
-  );
-  return normalizeText(headings.pop()?.textContent ?? '');
+/** Whether the main frame has a login address that is not below a device, as "/cameras/3/login" is. */
+function isSystemLoginPage(): boolean {
+  const route = normalizeIdentifier(location.pathname + location.hash.replace(/\?.*/, ''));
+  const singularRoute = route.replace(/(s|\d+)\b/g, '');
+  return isLoginUrl(location.href) && !DEVICE_WORDING.test(`${route} ${singularRoute}`);
 }
 
 function hasLoginAddress({ root, usernameField, passwordField }: CredentialForm): boolean {
@@ -59,8 +32,8 @@ function hasLoginAddress({ root, usernameField, passwordField }: CredentialForm)
 }
 
 // "Login" in a label or a table cell names the username field, also in user administration.
-function hasLoginHeading(context: Element): boolean {
-  return LOGIN_WORDING.test(getText(context, (element) => element.closest(`${HEADING_SELECTOR}, p`) !== null));
+function hasLoginHeading({ headingText }: FormContext): boolean {
+  return LOGIN_WORDING.test(removeWording(headingText, UNRELATED_LOGIN_WORDING));
 }
 
 function hasLoginAutocomplete({ usernameField, passwordField }: CredentialForm): boolean {
@@ -79,7 +52,7 @@ function submitsToOtherOrigin({ root, usernameField, passwordField, submitContro
     submitControl?.element.getAttribute('formaction') ?? (passwordField ?? usernameField)?.form?.getAttribute('action');
   const link = root.ownerDocument.createElement('a');
   link.href = action ?? '';
-  return link.protocol.startsWith('http') && link.origin !== window.origin;
+  return link.protocol.startsWith('http') && link.origin !== location.origin;
 }
 
 /** True if the field taken for the username has a label or a value that suggests something else. */
@@ -93,22 +66,30 @@ function isPartOfScreen({ root, hasContainer, otherFields, usernameField, passwo
   if (hasContainer) return false;
   const isSingleField = !usernameField || !passwordField;
   if (isSingleField && root.localName === 'body') return true;
-  return !otherFields.every(isSelect) || getText(root).length > MAX_CONTEXT_TEXT_LENGTH;
+  return !otherFields.every(isSelect) || hasScreenText(root);
+}
+
+/** True for a text field of a screen, such as "Recipe name", that precedes the Login button of a navigation bar. */
+function isScreenField({ root, usernameField, passwordField }: CredentialForm): boolean {
+  return !passwordField && usernameField !== null && (!isNamedAsAccount(usernameField) || hasScreenText(root));
 }
 
 export function classifyForm(form: CredentialForm): FormPurpose {
   if (setsPassword(form) || submitsToOtherOrigin(form) || form.submitControl?.labelKind === 'action') return 'other';
 
-  const context = findContext(form.root);
-  const text = `${getPrecedingHeadingText(context)} ${getText(context)}`;
+  const context = readFormContext(form.root);
+  const hasLoginControl = form.submitControl?.labelKind === 'login';
+  const text = hasLoginControl ? removeWording(context.text, LOGIN_NOTE_WORDING) : context.text;
   if (OTHER_PURPOSE_WORDING.test(text)) return 'other';
 
   const hasLoginWording =
-    form.submitControl?.labelKind === 'login' || hasLoginAddress(form) || hasLoginHeading(context);
-  if (DEVICE_WORDING.test(text)) return hasLoginWording ? 'possible_login' : 'other';
+    (hasLoginControl && !isScreenField(form)) || hasLoginAddress(form) || hasLoginHeading(context);
+  // On the system's login page, "gateway" or "controller" is the name of the product.
+  const namesDevice = DEVICE_WORDING.test(text) && !(hasLoginControl && isSystemLoginPage());
+  if (namesDevice) return hasLoginWording ? 'possible_login' : 'other';
   // Without login wording, further fields make it a form that edits a record.
   if (hasEmptyOtherField(form) && !hasLoginWording) return 'other';
   if (hasDoubtfulUsernameField(form) || isPartOfScreen(form)) return 'possible_login';
   // An electronic signature has the same attributes, so they count only if the form is the whole page.
-  return hasLoginWording || (hasLoginAutocomplete(form) && context.localName === 'body') ? 'login' : 'possible_login';
+  return hasLoginWording || (hasLoginAutocomplete(form) && context.isWholePage) ? 'login' : 'possible_login';
 }

@@ -1,5 +1,5 @@
 import { getAncestors, isDialog } from './dom';
-import { canHoldUsername, type Field, findFields, isEditable, isNamedAsUsername } from './fields';
+import { canHoldUsername, type Field, findFields, isEditable, isNamedAsUsername, isSearchField } from './fields';
 import { findSubmitControl, type SubmitControl } from './submitControl';
 
 /** Elements with the structure of a login form. Its purpose is not known yet. */
@@ -52,7 +52,10 @@ export function describeCredentialForm(lastField: Field): CredentialForm {
   const root = findCommonAncestor(lastField, [usernameField, submitControl?.element]);
   const container = findContainer(lastField);
   const fields = findFields(findCommonAncestor(lastField, [root, container]));
-  const otherFields = fields.filter((field) => field !== usernameField && field !== passwordField);
+  // A page-wide <form>, as in ASP.NET, also contains the search field of the page header.
+  const otherFields = fields.filter(
+    (field) => field !== usernameField && field !== passwordField && !isSearchField(field),
+  );
 
   return { root, hasContainer: container !== undefined, usernameField, passwordField, submitControl, otherFields };
 }

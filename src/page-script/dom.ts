@@ -1,4 +1,5 @@
 // Elements of a frame have other constructors, so this script never uses instanceof.
+// It also avoids the globals Node and origin, which legacy pages declare for themselves.
 
 export type SearchRoot = Document | ShadowRoot;
 
@@ -20,7 +21,13 @@ export function findSearchRoots(root: SearchRoot): SearchRoot[] {
 
 // document.domain can make a frame of another origin accessible.
 function hasOwnOrigin(frameDocument: Document): boolean {
-  return frameDocument.defaultView?.origin === window.origin;
+  const { origin, protocol } = frameDocument.location;
+  return origin === location.origin || protocol === 'about:';
+}
+
+/** The documents among `roots` that are still displayed. */
+export function getDocuments(roots: SearchRoot[]): Document[] {
+  return roots.filter((root): root is Document => 'defaultView' in root && root.defaultView !== null);
 }
 
 export function queryElements<Match extends Element>(roots: readonly ParentNode[], selector: string): Match[] {
@@ -49,9 +56,13 @@ export function isVisible(element: Element): boolean {
   return width > 1 && height > 1 && right + scrollX > 0 && getComputedStyle(element).visibility === 'visible';
 }
 
+export function isTransparent(element: Element): boolean {
+  return [element, ...getAncestors(element)].some((ancestor) => getComputedStyle(ancestor).opacity === '0');
+}
+
 /** The text that is directly inside `element`, without that of its child elements. */
 export function getOwnText(element: Element): string {
-  const textNodes = Array.from(element.childNodes).filter((node) => node.nodeType === Node.TEXT_NODE);
+  const textNodes = Array.from(element.childNodes).filter((node) => node.nodeType === node.TEXT_NODE);
   return textNodes.map((node) => node.textContent).join(' ');
 }
 

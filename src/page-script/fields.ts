@@ -1,5 +1,5 @@
 import { getAncestors, getAttributeText, getDescendants, isVisible } from './dom';
-import { normalizeIdentifier, ONE_TIME_CODE_WORDING, USERNAME_WORDING } from './wording';
+import { NAME_WORDING, normalizeIdentifier, ONE_TIME_CODE_WORDING, SEARCH_WORDING, USERNAME_WORDING } from './wording';
 
 export type Field = HTMLInputElement | HTMLSelectElement;
 
@@ -30,7 +30,7 @@ export function getLabelText(field: Field): string {
   for (const element of [field, ...getAncestors(field).slice(0, 2)]) {
     for (let node = element.previousSibling; node; node = node.previousSibling) {
       if (/^(H\d|LEGEND|INPUT|SELECT|BUTTON)$/.test(node.nodeName)) return '';
-      const text = node.nodeType === Node.COMMENT_NODE ? '' : node.textContent?.trim();
+      const text = node.nodeType === node.COMMENT_NODE ? '' : node.textContent?.trim();
       if (text) return text;
     }
   }
@@ -45,8 +45,17 @@ export function canHoldUsername(field: Field): boolean {
   return USERNAME_TYPES.includes(field.type) && field.inputMode !== 'decimal';
 }
 
+/** True for "User" or "Account", and false for "Recipe name" or "Operator". */
+export function isNamedAsAccount(field: Field): boolean {
+  return USERNAME_WORDING.test(getDescription(field));
+}
+
 export function isNamedAsUsername(field: Field): boolean {
-  return canHoldUsername(field) && USERNAME_WORDING.test(getDescription(field));
+  return canHoldUsername(field) && (isNamedAsAccount(field) || NAME_WORDING.test(getDescription(field)));
+}
+
+export function isSearchField(field: Field): boolean {
+  return SEARCH_WORDING.test(getDescription(field));
 }
 
 export function isOneTimeCodeField(field: Field): boolean {

@@ -18,16 +18,20 @@ function isSameUsername(text: string, username: string): boolean {
   return text.trim().toLowerCase() === username.toLowerCase();
 }
 
-function fillUsername(field: Field, username: string): boolean {
-  if (!isEditable(field)) return isSameUsername(field.value, username);
+function selectUsername(field: HTMLSelectElement, username: string): boolean {
+  const option = Array.from(field.options).find(
+    ({ value, text }) => isSameUsername(value, username) || isSameUsername(text, username),
+  );
+  if (option) setFieldValue(field, option.value);
+  return option !== undefined;
+}
 
-  const value = isSelect(field)
-    ? Array.from(field.options).find((option) =>
-        [option.value, option.text].some((text) => isSameUsername(text, username)),
-      )?.value
-    : username;
-  if (value !== undefined) setFieldValue(field, value);
-  return value !== undefined;
+function fillUsername(field: Field, username: string): boolean {
+  // An empty field is read-only until it has focus, to turn off the browser's autofill.
+  if (!isEditable(field) && field.value !== '') return isSameUsername(field.value, username);
+  if (isSelect(field)) return selectUsername(field, username);
+  setFieldValue(field, username);
+  return true;
 }
 
 /** Returns false, without writing the password, if the form is fixed to other users. */

@@ -2,7 +2,7 @@ import type { LoginFormReport } from '@/scada/viewer/pageProtocol';
 
 import { classifyForm } from './classifyForm';
 import { type CredentialForm, describeCredentialForm, hasEmptyOtherField } from './credentialForm';
-import { isVisible, queryElements, type SearchRoot } from './dom';
+import { isTransparent, isVisible, queryElements, type SearchRoot } from './dom';
 import { type Field, isNamedAsUsername, isOneTimeCodeField } from './fields';
 
 export type LoginForm = CredentialForm & { report: LoginFormReport };
@@ -22,8 +22,11 @@ function getFormId(lastField: Field): number {
   return formId;
 }
 
+// A closed dialog can stay in the page with an opacity of 0.
 function findPasswordFields(roots: SearchRoot[]): Field[] {
-  return queryElements<Field>(roots, 'input[type="password"]').filter(isVisible);
+  return queryElements<Field>(roots, 'input[type="password"]').filter(
+    (field) => isVisible(field) && !isTransparent(field),
+  );
 }
 
 function findStepFields(roots: SearchRoot[], isMatch: (field: Field) => boolean): Field[] {

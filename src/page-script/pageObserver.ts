@@ -1,14 +1,16 @@
 import type { PageReport } from '@/scada/viewer/pageProtocol';
 
+import { getDocuments } from './dom';
+import { isFailurePage } from './failureText';
 import { findLoginForm, hasSecretField, type LoginForm } from './findLoginForm';
 import { startPoller } from './poller';
 import { createStructureWatcher } from './structureWatcher';
-import { countFailureTexts, startSubmissionMonitor, type SubmissionMonitor } from './submissionMonitor';
+import { startSubmissionMonitor, type SubmissionMonitor } from './submissionMonitor';
 
 const MAX_TITLE_LENGTH = 200;
 
-/** A larger page that contains "login failed" is an event list. */
-const MAX_FAILURE_PAGE_ELEMENT_COUNT = 200;
+// A screen reader activates a control with mouse events only.
+const INTERACTION_EVENT_TYPES = ['pointerdown', 'mousedown', 'keydown'];
 
 export type PageObserver = {
   inspectPage: () => { report: PageReport; form: LoginForm | null };
@@ -16,25 +18,18 @@ export type PageObserver = {
   observeSubmission: (form: LoginForm) => void;
 };
 
-function isFailurePage(): boolean {
-  return document.getElementsByTagName('*').length <= MAX_FAILURE_PAGE_ELEMENT_COUNT && countFailureTexts(document) > 0;
-}
-
 /** Calls `onReport` whenever the report of this document changes. */
 export function startPageObserver(onReport: (report: PageReport) => void): PageObserver {
   const documentId = crypto.getRandomValues(new Uint32Array(2)).join('-');
   const structure = createStructureWatcher(addListeners);
   const poller = startPoller(pollPage);
   let interactionCount = 0;
-  let hasFailureText: boolean | undefined;
   let submissionMonitor: SubmissionMonitor | null = null;
   let lastReportText = '';
 
   function inspectPage(): ReturnType<PageObserver['inspectPage']> {
-    const isParsed = document.readyState !== 'loading';
-    const roots = isParsed ? structure.getSearchRoots() : [];
+    const roots = document.readyState === 'loading' ? [] : structure.getSearchRoots();
     const form = findLoginForm(roots);
-    if (isParsed) hasFailureText ??= isFailurePage();
 
     const report: PageReport = {
       documentId,
@@ -44,8 +39,8 @@ export function startPageObserver(onReport: (report: PageReport) => void): PageO
       interactionCount,
       form: form?.report ?? null,
       hasSecretField: hasSecretField(roots),
-      hasFailureText: hasFailureText ?? false,
-      submission: submissionMonitor?.getStatus(form !== null) ?? 'none',
+      hasFailureText: getDocuments(roots).some(isFailurePage),
+      submission: submissionMonitor?.getStatus(form?.report) ?? 'none',
     };
     return { report, form };
   }
@@ -80,8 +75,8 @@ export function startPageObserver(onReport: (report: PageReport) => void): PageO
 
   // Adding the same listener again has no effect.
   function addListeners(pageDocument: Document): void {
-    pageDocument.defaultView?.addEventListener('pointerdown', handleInteraction, true);
-    pageDocument.defaultView?.addEventListener('keydown', handleInteraction, true);
+    for (const type of INTERACTION_EVENT_TYPES)
+      pageDocument.defaultView?.addEventListener(type, handleInteraction, true);
     pageDocument.addEventListener('load', handleFrameLoad, true);
   }
 
@@ -93,8 +88,8 @@ export function startPageObserver(onReport: (report: PageReport) => void): PageO
 
   return {
     inspectPage,
-    observeSubmission: ({ passwordField }) => {
-      if (passwordField) submissionMonitor = startSubmissionMonitor(passwordField.ownerDocument);
+    observeSubmission: ({ passwordField, report }) => {
+      if (passwordField) submissionMonitor = startSubmissionMonitor(passwordField, report);
       handleActivity();
       sendChangedReport();
     },

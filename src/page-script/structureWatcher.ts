@@ -1,4 +1,4 @@
-import { findSearchRoots, type SearchRoot } from './dom';
+import { findSearchRoots, getDocuments, type SearchRoot } from './dom';
 import { createViewportFitter } from './viewportFitter';
 
 const MIN_SCAN_INTERVAL_MS = 100;
@@ -13,8 +13,7 @@ export type StructureWatcher = {
 };
 
 function countElements(roots: SearchRoot[]): number {
-  const documents = roots.filter((root): root is Document => root.nodeType === Node.DOCUMENT_NODE);
-  return documents.reduce((count, root) => count + (root.defaultView ? root.getElementsByTagName('*').length : 0), 0);
+  return getDocuments(roots).reduce((count, root) => count + root.getElementsByTagName('*').length, 0);
 }
 
 /**

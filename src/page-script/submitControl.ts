@@ -1,20 +1,27 @@
-import { getAncestors, getAttributeText, getDescendants, isDialog, isVisible } from './dom';
+import { getAncestors, getAttributeText, getDescendants, getOwnText, isDialog, isVisible } from './dom';
 import type { Field } from './fields';
 import { ACTION_LABEL, LOGIN_WORDING, NEUTRAL_LABEL, normalizeText, SECONDARY_LABEL } from './wording';
 
 const BUTTON_SELECTOR = 'button, input[type="submit"], input[type="button"], input[type="image"], [role="button"]';
 const STYLED_BUTTON_SELECTOR = 'a, [onclick], [tabindex], [class*="btn" i], [class*="button" i], [class*="submit" i]';
 const LINK_SELECTOR = 'a[href]:not([href=""]):not([href="#"]):not([href^="javascript:"])';
+const ICON_SELECTOR = 'i, mat-icon, [class*="material-icons"], [class*="material-symbols"]';
 
 type LabelKind = 'login' | 'neutral' | 'action' | 'secondary' | 'unknown';
 
 export type SubmitControl = { element: HTMLElement; labelKind: LabelKind };
 
-function getLabel(element: Element): string {
+/** Icon fonts draw a text such as "lock_open" as a glyph, so an icon counts only without other text. */
+function getCaption(element: Element): string {
+  if (element.matches('input, img')) return normalizeText(getAttributeText(element, ['value', 'alt']));
   // A button inside a web component receives its text through a slot of the host.
-  const textSource = element.querySelector('slot') ? (element.getRootNode() as ShadowRoot).host : element;
-  const text = element.localName === 'input' ? getAttributeText(element, ['value', 'alt']) : textSource.textContent;
-  return normalizeText(text) || normalizeText(getAttributeText(element, ['aria-label', 'title']));
+  const source = element.querySelector('slot') ? (element.getRootNode() as ShadowRoot).host : element;
+  const parts = [source, ...source.querySelectorAll('*')].filter((part) => !part.matches(ICON_SELECTOR));
+  return normalizeText(parts.map(getOwnText).join(' ')) || normalizeText(source.textContent);
+}
+
+function getLabel(element: Element): string {
+  return getCaption(element) || normalizeText(getAttributeText(element, ['aria-label', 'title']));
 }
 
 function getLabelKind(label: string): LabelKind {

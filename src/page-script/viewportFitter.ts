@@ -102,7 +102,7 @@ export function createViewportFitter(): ViewportFitter {
       // An SVG document has no head, and a web view without a size has no width.
       if (!document.head || getViewWidth() === 0) return false;
       if (!isOutdated() && isZoomedIn()) return false;
-      if (!isOutdated() && !isResetPending) return widenViewport(measureOverflow(roots));
+      if (!isOutdated() && !isResetPending) return widenViewport(measureOverflow(roots, pageViewport === null));
 
       applyBaseWidth();
       return true;

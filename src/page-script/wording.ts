@@ -16,6 +16,10 @@ export function normalizeIdentifier(identifier: string): string {
   return normalizeText(identifier.replace(/([a-z])([A-Z])/g, '$1 $2'));
 }
 
+export function removeWording(text: string, wording: RegExp): string {
+  return text.replace(new RegExp(wording, 'g'), ' ');
+}
+
 function createWordPattern(...alternatives: string[]): RegExp {
   return new RegExp(`\\b(${alternatives.join('|')})\\b`);
 }
@@ -26,6 +30,15 @@ export const LOGIN_WORDING = createWordPattern(
   'connexion|se connecter|connectez vous|s identifier|identifiez vous|ouvrir une session',
   'inici(ar|a|e|o de) sesion|acceder|entrar|ingresar',
   'accedi|accesso|entra',
+);
+
+/** Login wording that does not name the form. "Connexion" and "accesso" also mean connection and access. */
+export const UNRELATED_LOGIN_WORDING = createWordPattern(
+  'last (log|sign) ?(in|on)',
+  'letzte anmeldung|letzter login',
+  '(derniere|de) connexion|connexion (a|au|aux)',
+  'ultimo inicio de sesion',
+  '(ultimo|di) accesso',
 );
 
 export const LOGIN_ADDRESS = createWordPattern('(pre)?(log|sign) ?(in|on)|anmeld(en|ung)|j security check');
@@ -57,15 +70,18 @@ export const ACTION_LABEL = createWordPattern(
 /** Text of a command confirmation, an electronic signature, a password change or user administration. */
 export const OTHER_PURPOSE_WORDING = createWordPattern(
   'confirm\\w*|e?signature|sign off|approv(e|al)|acknowledge|authori[sz]e|release batch|batch release|override',
-  'commands?|set ?point|re ?authenticat\\w+|re ?enter|(new|old|change|reset)( your)? password',
+  'commands?(?! cent(er|re))|set ?point|re ?authenticat\\w+|re ?enter|(new|old|change|reset)( your)? password',
   '(add|new|create|edit|delete)( a| an)? (user|account|operator)|user (management|administration)',
-  'to (start|stop|open|close|switch|write|change|reset)(?! (your|a|the) session)',
+  'to (start|stop|open|close|switch|write|change|reset)(?! (your|a|the) session)|to sign(?! (in|on|up))',
   '\\w*bestatig\\w+|\\w*unterschrift|signatur|\\w*freigabe|freigeben|quittier\\w+|\\w*befehl\\w*|sollwert\\w*',
   '(neues|altes) (passwort|kennwort)|(passwort|kennwort) andern|neuer benutzer|benutzerverwaltung',
-  'benutzer (anlegen|bearbeiten|hinzufugen)',
+  'benutzer (anlegen|bearbeiten|hinzufugen)|zu (starten|stoppen|offnen|schließen|schalten|signieren)',
   'commande|consigne|approbation|(nouveau|ancien|changer le) mot de passe|(nouvel|ajouter un|modifier l) utilisateur',
+  'gestion des utilisateurs|pour (demarrer|arreter|ouvrir|fermer|signer)(?! \\w+ session)',
   'firma (electronica|digital)|comando|consigna|aprobacion|(nueva|cambiar) contrasena|(nuevo|crear|editar) usuario',
+  '(gestion|administracion) de usuarios|para (arrancar|parar|detener|abrir|cerrar|firmar)(?!( \\w+)? sesion)',
   'conferma\\w*|firma (elettronica|digitale)|approvazione|(nuova|cambia) password|(nuovo|crea|modifica) utente',
+  'gestione( degli)? utenti|per (avviare|arrestare|fermare|aprire|chiudere|firmare)(?! \\w+ sessione)',
 );
 
 /** Text of a form for the credentials of a device or a service. A controller's own login page can contain it too. */
@@ -78,13 +94,27 @@ export const DEVICE_WORDING = createWordPattern(
   'telecamera|connessione|impostazioni|configurazione',
 );
 
-export const USERNAME_WORDING = createWordPattern(
-  'user\\w*|usr|uid|uname|login\\w*|account|operator|e ?mail|name',
-  'benutzer\\w*|nutzer\\w*|bediener|anmeldename|kennung|konto',
-  'utilisateur|identifiant|operateur|courriel',
-  'usuario|operador|correo',
-  'utente|operatore',
+/** Phrases of legal notices, password help and remember-me boxes that contain words of the two lists above. */
+export const LOGIN_NOTE_WORDING = createWordPattern(
+  'you (acknowledge|confirm)|(re ?enter|reset|change) your (password|credentials|user ?name)|(on|of) this device',
+  'anmeldung bestatigen sie|sitzung zu starten|auf diesem gerat',
+  'vous confirmez|sur cet appareil',
+  'usted confirma|en este (dispositivo|equipo)',
+  'su questo dispositivo',
 );
+
+export const USERNAME_WORDING = createWordPattern(
+  'user\\w*|usr|uid|uname|login\\w*|account|e ?mail',
+  'benutzer\\w*|nutzer\\w*|anmeldename|kennung|konto',
+  'utilisateur|identifiant|courriel',
+  'usuario|correo',
+  'utente',
+);
+
+/** Names the username beside a password field, but also fields of a process screen. */
+export const NAME_WORDING = createWordPattern('name|operator', 'bediener', 'operateur', 'operador', 'operatore');
+
+export const SEARCH_WORDING = createWordPattern('search', 'suchen?', 'rechercher?', 'buscar', 'cerca');
 
 export const ONE_TIME_CODE_WORDING = createWordPattern('t?otp|2fa|mfa|token|\\w*code|codigo|codice');
 
@@ -107,4 +137,9 @@ const FAILURE_WORDS = [
 export const LOGIN_FAILURE_WORDING = createWordPattern(
   `(${CREDENTIAL_WORDS})( \\w+){0,2} (${FAILURE_WORDS})`,
   `(${FAILURE_WORDS})( \\w+){0,2} (${CREDENTIAL_WORDS})`,
+  'access denied|(attempts?|tries) (left|remaining)|remaining attempts',
+  'zugriff verweigert|noch \\w+ versuche?|verbleibende versuche',
+  'acces refuse|tentatives? restantes?',
+  'acceso denegado|intentos? restantes?',
+  'accesso negato|tentativ[io] rimast[io]',
 );

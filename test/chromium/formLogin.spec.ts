@@ -2,9 +2,10 @@ import { expect } from '@playwright/test';
 
 import { ACCOUNT, createDocument, CREDENTIAL_FIELDS, LOGIN_FORM, SCREEN_PATH } from './support/fixtureSite';
 import { createForm, LOGIN_PAGES } from './support/loginPages';
+import { PRODUCT_LOGIN_PAGES } from './support/productPages';
 import { expectError, expectLoginState, expectNotice, expectScreen, test, waitForIdlePage } from './support/viewerTest';
 
-for (const [kind, loginHtml] of Object.entries(LOGIN_PAGES)) {
+for (const [kind, loginHtml] of Object.entries({ ...LOGIN_PAGES, ...PRODUCT_LOGIN_PAGES })) {
   test(`auto-login submits only the unchanged credentials to ${kind}`, async ({ site, viewer, installation }) => {
     site.loginHtml = loginHtml;
 
@@ -32,6 +33,17 @@ test('a login address is evidence for a form without wording', async ({ site, vi
   site.router.get('/entry', (_request, response) => response.redirect('/Login.aspx'));
   site.router.get('/Login.aspx', (_request, response) =>
     response.send(createDocument(createForm(CREDENTIAL_FIELDS, 'OK'))),
+  );
+
+  viewer.openPath(SCREEN_PATH);
+
+  await expectScreen(viewer);
+});
+
+test('a product name does not stop auto-login on a page with a login address', async ({ site, viewer }) => {
+  site.router.get('/entry', (_request, response) => response.redirect('/web/login'));
+  site.router.get('/web/login', (_request, response) =>
+    response.send(createDocument(`<h1>Edge Gateway Command Center</h1>${LOGIN_FORM}`)),
   );
 
   viewer.openPath(SCREEN_PATH);

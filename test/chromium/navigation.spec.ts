@@ -52,6 +52,16 @@ test('goBack returns to the screen before a link', async ({ site, viewer }) => {
   await expectScreen(viewer);
 });
 
+test('history.back() on the first screen loads that screen again', async ({ site, viewer }) => {
+  site.screenHtml = '<button onclick="history.back()">Previous</button>';
+  viewer.openPath(SCREEN_PATH);
+
+  await viewer.page.getByText('Previous').tap();
+
+  await expect.poll(() => site.requests.filter(({ url }) => url.endsWith(SCREEN_PATH))).toHaveLength(2);
+  await expectScreen(viewer);
+});
+
 test('a same-origin link with target _blank stays in the view', async ({ site, viewer }) => {
   site.screenHtml = '<a href="filler" target="_blank">Filling line</a>';
   viewer.openPath(SCREEN_PATH);

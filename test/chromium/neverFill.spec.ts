@@ -2,16 +2,19 @@ import { expect } from '@playwright/test';
 
 import { ACCOUNT, CREDENTIAL_FIELDS, LOGIN_FORM, SCREEN_PATH } from './support/fixtureSite';
 import { CONFIRMATION_PAGES, createForm, NEVER_FILL_PAGES } from './support/loginPages';
+import { AMBIGUOUS_PAGES, PRODUCT_NEVER_FILL_PAGES } from './support/productPages';
 import { expectLoginState, expectNotice, expectScreen, test, waitForIdlePage } from './support/viewerTest';
 
 async function readInputValues(page) {
   const values = await Promise.all(
-    page.frames().map((frame) => frame.$$eval('input', (inputs) => inputs.map(({ value }) => value))),
+    page
+      .frames()
+      .map((frame) => frame.$$eval('input:not([type="submit"])', (inputs) => inputs.map(({ value }) => value))),
   );
   return values.flat().filter(Boolean);
 }
 
-for (const [kind, screenHtml] of Object.entries(NEVER_FILL_PAGES)) {
+for (const [kind, screenHtml] of Object.entries({ ...NEVER_FILL_PAGES, ...PRODUCT_NEVER_FILL_PAGES })) {
   test(`${kind} is neither filled nor offered as a login`, async ({ site, viewer }) => {
     Object.assign(site, { screenHtml, loginMode: 'none' });
 
@@ -24,7 +27,7 @@ for (const [kind, screenHtml] of Object.entries(NEVER_FILL_PAGES)) {
   });
 }
 
-for (const [kind, loginHtml] of Object.entries(CONFIRMATION_PAGES)) {
+for (const [kind, loginHtml] of Object.entries({ ...CONFIRMATION_PAGES, ...AMBIGUOUS_PAGES })) {
   test(`${kind} is filled only after confirmLogin`, async ({ site, viewer }) => {
     site.loginHtml = loginHtml;
     viewer.openPath(SCREEN_PATH);
@@ -72,6 +75,25 @@ test('a login form that appears after a touch is not filled', async ({ site, vie
 
   await expectNotice(viewer, 'confirmation_required');
   expect(await readInputValues(viewer.page)).toEqual([]);
+});
+
+test('a login form in a window that the user opened is not filled', async ({ site, viewer }) => {
+  Object.assign(site, { screenHtml: '<a href="/entry" target="_blank">Start pump</a>', loginMode: 'none' });
+  viewer.openPath(SCREEN_PATH);
+
+  await viewer.page.getByText('Start pump').tap();
+
+  await expectNotice(viewer, 'confirmation_required');
+  expect(site.posts).toEqual([]);
+});
+
+test('the login page of a device on the same origin is not filled', async ({ site, viewer }) => {
+  Object.assign(site, { screenHtml: `<h1>Camera 3</h1>${LOGIN_FORM}`, loginMode: 'none' });
+
+  viewer.openPath('cameras/3/login');
+
+  await expectNotice(viewer, 'confirmation_required');
+  expect(site.posts).toEqual([]);
 });
 
 test.describe('with autoLogin off', () => {

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { RESPONSIVE_VIEWPORT, SCREEN_PATH } from './support/fixtureSite';
-import { expectScreen, test, waitForIdlePage } from './support/viewerTest';
+import { expectNotice, expectScreen, test, waitForIdlePage } from './support/viewerTest';
 
 const NO_MARGIN = '<style>body { margin: 0 }</style>';
+const SYMBOL = '<div style="position: absolute; left: 1180px; width: 100px; height: 60px"></div>';
 
 function createDiagram(width) {
   return `<div style="width: ${width}px; height: 600px"></div>`;
@@ -35,6 +36,22 @@ const FITTED_PAGES: [string, string, number][] = [
     1024,
   ],
   [
+    'content inside a wrapper that is clipped',
+    `${RESPONSIVE_VIEWPORT}<div style="overflow: hidden"><div>${createDiagram(1024)}</div></div>`,
+    1024,
+  ],
+  [
+    'a desktop page with a wide sidebar',
+    `<div style="margin-left: 300px; overflow: auto">${createDiagram(1100)}</div>`,
+    1400,
+  ],
+  [
+    'positioned symbols on a clipped stage',
+    `<div style="position: absolute; inset: 0; overflow: hidden">${SYMBOL}</div>`,
+    1280,
+  ],
+  ['a stage with a fixed position', `<div style="position: fixed">${createDiagram(1280)}</div>`, 1280],
+  [
     'a same-origin frame',
     `<iframe style="width: 100%; height: 700px; border: 0" srcdoc='${NO_MARGIN}${createDiagram(1100)}'></iframe>`,
     1100,
@@ -50,6 +67,23 @@ for (const [kind, screenHtml, expectedWidth] of FITTED_PAGES) {
   test(`the full width of ${kind} is visible`, async ({ site, viewer }) => {
     await openScreen({ site, viewer }, screenHtml);
 
+    await expect.poll(viewer.getViewportWidth).toBe(expectedWidth);
+  });
+}
+
+const QUIRKS_MODE_PAGES: [string, string, number][] = [
+  ['a frameset', '<frameset cols="300, *" border="0"><frame><frame src="/diagram"></frameset>', 1400],
+  ['a page without scroll bars', `<style>html, body { margin: 0; overflow: hidden }</style>${SYMBOL}`, 1280],
+];
+
+for (const [kind, html, expectedWidth] of QUIRKS_MODE_PAGES) {
+  test(`the full width of ${kind} in quirks mode is visible`, async ({ site, viewer }) => {
+    site.router.get(`/scada/${SCREEN_PATH}`, (_request, response) => response.send(html));
+    site.router.get('/diagram', (_request, response) => response.send(NO_MARGIN + createDiagram(1100)));
+
+    viewer.openPath(SCREEN_PATH);
+
+    await expectNotice(viewer, null);
     await expect.poll(viewer.getViewportWidth).toBe(expectedWidth);
   });
 }

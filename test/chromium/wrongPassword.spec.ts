@@ -8,6 +8,14 @@ const REJECTIONS = {
   'a redirect to the form': {},
   'the form with status 401': { sendRejection: (response) => response.status(401).send(createDocument(LOGIN_FORM)) },
   'a page without a form': { sendRejection: (response) => response.send(createDocument('Sorry.')) },
+  'the form with a request to re-enter the password': {
+    sendRejection: (response) => response.send(createDocument(`<p>Please re-enter your password.</p>${LOGIN_FORM}`)),
+  },
+  'a count of attempts in a frame without a form': {
+    loginMode: 'inline',
+    loginHtml: `<iframe srcdoc='${LOGIN_FORM}'></iframe>`,
+    sendRejection: (response) => response.send(createDocument('2 attempts left.')),
+  },
   'an XHR status in a dialog': { loginHtml: DIALOG_LOGIN, loginMode: 'inline' },
   'the form in a frame': {
     loginHtml: `<iframe srcdoc='${LOGIN_FORM}'></iframe>`,
@@ -52,6 +60,27 @@ test.describe('with a wrong password', () => {
   test('a dialog that closes after a refusal is not a success', async ({ site, viewer, installation }) => {
     site.loginMode = 'inline';
     site.loginHtml = DIALOG_LOGIN.replace('onclick="logIn()"', 'onclick="logIn(); this.parentElement.remove()"');
+
+    viewer.openPath(SCREEN_PATH);
+
+    await expectNotice(viewer, 'outcome_unknown');
+    expect(installation.getSystem().loginState).toBe('submitted');
+  });
+
+  test('a dialog that stays open without an HTTP request is not a success', async ({ site, viewer, installation }) => {
+    Object.assign(site, { loginMode: 'inline', loginHtml: DIALOG_LOGIN.replace('onclick="logIn()"', '') });
+
+    viewer.openPath(SCREEN_PATH);
+
+    await expectNotice(viewer, 'outcome_unknown');
+    expect(installation.getSystem().loginState).toBe('submitted');
+  });
+
+  test('a client that redirects to its login late is not a success', async ({ site, viewer, installation }) => {
+    site.sendRejection = (response) => response.redirect(`/scada/${SCREEN_PATH}`);
+    site.router.get(`/scada/${SCREEN_PATH}`, (_request, response) =>
+      response.send(createDocument('<meta http-equiv="refresh" content="3; url=/entry">')),
+    );
 
     viewer.openPath(SCREEN_PATH);
 

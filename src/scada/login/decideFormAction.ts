@@ -4,7 +4,7 @@ import { isSystemUrl } from '../urls';
 import type { PageReport } from '../viewer/pageProtocol';
 import type { LoginNotice } from '../viewer/viewerState';
 
-export type FormContext = {
+type LoadContext = {
   system: System;
   /** The app started this load a moment ago, the user has not touched it, and it has submitted no password. */
   isFreshLoad: boolean;
@@ -15,7 +15,7 @@ export type FormContext = {
 };
 
 /** Decides whether the reported form is filled automatically, left to the user with a notice, or ignored. */
-export function decideFormAction({ form, url }: PageReport, context: FormContext): 'fill' | 'idle' | LoginNotice {
+export function decideFormAction({ form, url }: PageReport, context: LoadContext): 'fill' | 'idle' | LoginNotice {
   const { system, isFreshLoad, isConfirmed, hasSubmittedUsername, isHttpAuthenticated } = context;
   if (!form) return 'idle';
 

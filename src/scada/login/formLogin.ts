@@ -3,6 +3,7 @@ import type { PageChannel } from '../viewer/pageChannel';
 import type { LoginFormReport, PageReport } from '../viewer/pageProtocol';
 import type { LoginStatus } from '../viewer/viewerState';
 import { decideFormAction } from './decideFormAction';
+import type { SubmissionPermit } from './submissionGate';
 import { OUTCOME_TIMEOUT_MS, startSubmissionWatcher, type SubmissionWatcher } from './submissionWatcher';
 import { submitForm } from './submitForm';
 import type { SystemLogin } from './systemLogins';
@@ -30,6 +31,7 @@ type FormLoginOptions = {
   session: SessionLoginState;
   requestedUrl: string;
   isConfirmed: boolean;
+  isPageInitiated?: boolean;
   signal: AbortSignal;
   onStatusChange: (status: LoginStatus) => void;
   onDeepLinkLost: () => void;
@@ -44,7 +46,7 @@ export function createFormLogin(options: FormLoginOptions): FormLogin {
   const { channel, login, session, requestedUrl, signal, onStatusChange, onDeepLinkLost } = options;
   let { isConfirmed } = options;
   let currentPage: PageReport | null = null;
-  let freshUntil = Infinity;
+  let freshUntil = options.isPageInitiated ? 0 : Infinity;
   let hasSubmittedUsername = false;
   let hasSubmittedPassword = false;
   let isFilling = false;
@@ -60,6 +62,13 @@ export function createFormLogin(options: FormLoginOptions): FormLogin {
     onStatusChange(status);
   }
 
+  function watchSubmission(formPage: PageReport, permit: SubmissionPermit): void {
+    const submission = { address: login.getSystem(), formPage, requestedUrl };
+    hasSubmittedPassword = true;
+    clearTimeout(stepTimer);
+    session.watcher = startSubmissionWatcher({ submission, permit, onStatusChange, onDeepLinkLost });
+  }
+
   async function fillForm(page: PageReport, form: LoginFormReport): Promise<void> {
     isFilling = true;
     setStatus('logging_in');
@@ -71,18 +80,8 @@ export function createFormLogin(options: FormLoginOptions): FormLogin {
     if (result.type !== 'form_changed') handledFormKey = getFormKey(page);
     if (result.type === 'not_submitted') setStatus(result.notice);
     if (result.type === 'username_submitted') hasSubmittedUsername = true;
-    if (result.type === 'password_submitted') {
-      hasSubmittedPassword = true;
-      const submission = {
-        address: login.getSystem(),
-        documentId: page.documentId,
-        wasFormRecognized: form.isRecognized,
-        requestedUrl,
-        hasReopened: false,
-      };
-      clearTimeout(stepTimer);
-      session.watcher = startSubmissionWatcher({ submission, permit: result.permit, onStatusChange, onDeepLinkLost });
-    }
+    if (result.type === 'password_submitted') watchSubmission(page, result.permit);
+    // Reports that arrived in the meantime have not been handled.
     if (currentPage && currentPage !== page) handlePage(currentPage, null);
   }
 
@@ -108,8 +107,7 @@ export function createFormLogin(options: FormLoginOptions): FormLogin {
     hasSubmittedPassword: () => hasSubmittedPassword,
     handleTouch: () => {
       freshUntil = 0;
-      // What follows a login by hand says nothing about the stored password.
-      if (currentPage?.form) session.watcher?.stopWatching();
+      session.watcher?.handleTouch();
     },
     confirmForm: () => {
       if (isFilling || !currentPage?.form || !isSystemUrl(login.getSystem(), currentPage.url)) return false;

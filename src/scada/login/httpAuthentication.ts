@@ -20,8 +20,8 @@ type HttpAuthenticationOptions = {
 
 function toOutcome({ httpStatus, hasChallenge }: AuthenticationResponse): SubmissionOutcome {
   if (hasChallenge) return 'rejected';
-  // Servers answer 403 both to a wrong password and to an account without access to this screen.
-  return httpStatus === 0 || httpStatus === 403 ? 'unknown' : 'accepted';
+  // Without a challenge, 401 and 403 answer both a wrong password and an account without access to this screen.
+  return [0, 401, 403].includes(httpStatus) ? 'unknown' : 'accepted';
 }
 
 /** Answers a Basic or Digest challenge of `url`. The bootstrap document must be displayed. */
@@ -30,8 +30,9 @@ export async function authenticateOverHttp(options: HttpAuthenticationOptions): 
   // The query is left out, because it can hold a command that must not run twice.
   const url = options.url.replace(/[?#].*/, '');
 
-  function sendRequest(credentials: Credentials | null): Promise<AuthenticationResponse> {
-    return channel.runCommand({ name: 'request_authentication', url, credentials }, authenticationResponseSchema);
+  async function sendRequest(credentials: Credentials | null): Promise<AuthenticationResponse> {
+    const command = { name: 'request_authentication', url, credentials } as const;
+    return (await channel.runCommand(command, authenticationResponseSchema)) ?? { httpStatus: 0, hasChallenge: false };
   }
 
   // The web view reports a 401 without its headers, and an unreachable server must not count as a submission.

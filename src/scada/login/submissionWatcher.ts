@@ -1,15 +1,11 @@
+import { isRequestedScreen } from '../viewer/isRequestedScreen';
 import type { PageReport } from '../viewer/pageProtocol';
 import type { LoginStatus } from '../viewer/viewerState';
 import { judgeSubmission, type Submission, type Verdict } from './judgeSubmission';
 import type { SubmissionPermit } from './submissionGate';
+import { createVerdictDebouncer, type Observation } from './verdictDebouncer';
 
 export const OUTCOME_TIMEOUT_MS = 10_000;
-
-// A verdict must hold for a while, because clients render their login form, or redirect, after the load event.
-const SETTLE_DURATION_MS = 1500;
-const REOPEN_DELAY_MS = 750;
-// A page with a camera stream never fires its load event.
-const INCOMPLETE_PAGE_DELAY_MS = 6000;
 
 const LOGIN_STATUSES: Record<Verdict, LoginStatus> = {
   pending: 'logging_in',
@@ -21,15 +17,16 @@ const LOGIN_STATUSES: Record<Verdict, LoginStatus> = {
 };
 
 export type SubmissionWatcher = {
-  /** Returns false if the watcher has finished, and the page is none of its concern. */
+  /** Returns false if the watcher has stopped, and the caller must handle `page`. */
   handlePage: (page: PageReport, httpErrorStatus: number | null) => boolean;
-  /** Continues in a new load if the password looks correct so far, and stops otherwise. */
+  handleTouch: () => void;
+  /** Continues in a new load if nothing indicates a wrong password so far, and stops otherwise. */
   handleLoadStart: (requestedUrl: string) => void;
   stopWatching: () => void;
 };
 
 type SubmissionWatcherOptions = {
-  submission: Submission;
+  submission: Omit<Submission, 'canReopen' | 'canReject'>;
   permit: SubmissionPermit;
   onStatusChange: (status: LoginStatus) => void;
   onDeepLinkLost: () => void;
@@ -38,85 +35,93 @@ type SubmissionWatcherOptions = {
 /** Follows a submitted password until its outcome is known, and records that outcome in `permit`. */
 export function startSubmissionWatcher(options: SubmissionWatcherOptions): SubmissionWatcher {
   const { permit, onStatusChange, onDeepLinkLost } = options;
-  let { submission } = options;
-  let stage: 'watching' | 'carried_over' | 'accepted' | 'stopped' = 'watching';
-  let verdict: Verdict = 'pending';
-  let observationKey = '';
+  const submission: Submission = { ...options.submission, canReopen: true, canReject: true };
+  const debouncer = createVerdictDebouncer(applyVerdict);
+  let stage: 'watching' | 'accepted' | 'stopped' = 'watching';
+  let stageTimer = setTimeout(handleTimeout, OUTCOME_TIMEOUT_MS);
   let hasTimedOut = false;
-  let settleTimer: ReturnType<typeof setTimeout> | undefined;
-  const outcomeTimer = setTimeout(handleTimeout, OUTCOME_TIMEOUT_MS);
 
   function stopWatching(): void {
-    if (stage === 'watching') permit.recordOutcome('unknown');
     stage = 'stopped';
-    clearTimeout(settleTimer);
-    clearTimeout(outcomeTimer);
+    clearTimeout(stageTimer);
+    debouncer.resetVerdict();
+    permit.recordOutcome('unknown');
   }
 
   // The watcher continues, because a slow server can still answer.
   function handleTimeout(): void {
-    if (stage !== 'watching') return;
+    const verdict = debouncer.getVerdict();
     hasTimedOut = true;
     if (verdict === 'pending' || verdict === 'undecidable') permit.recordOutcome('unknown');
     if (verdict === 'pending') onStatusChange('outcome_unknown');
   }
 
-  function applySettledVerdict(): void {
-    if (verdict === 'accepted') {
-      permit.recordOutcome('accepted');
-      stage = 'accepted';
-      settleTimer = setTimeout(stopWatching, OUTCOME_TIMEOUT_MS);
-    } else if (verdict === 'rejected') {
-      permit.recordOutcome('rejected');
-      stopWatching();
-      onStatusChange('rejected');
-    } else if (verdict === 'deep_link_lost') {
-      submission = { ...submission, hasReopened: true };
-      verdict = 'pending';
-      onDeepLinkLost();
-    } else if (verdict === 'unknown' || hasTimedOut) {
-      permit.recordOutcome('unknown');
-    }
-  }
-
-  function scheduleVerdict(page: PageReport): void {
-    const delayMs = verdict === 'deep_link_lost' ? REOPEN_DELAY_MS : SETTLE_DURATION_MS;
-    clearTimeout(settleTimer);
-    settleTimer = setTimeout(applySettledVerdict, page.readyState === 'complete' ? delayMs : INCOMPLETE_PAGE_DELAY_MS);
-    onStatusChange(verdict === 'pending' && hasTimedOut ? 'outcome_unknown' : LOGIN_STATUSES[verdict]);
+  function acceptPassword(): void {
+    permit.recordOutcome('accepted');
+    stage = 'accepted';
+    clearTimeout(stageTimer);
+    stageTimer = setTimeout(stopWatching, OUTCOME_TIMEOUT_MS);
   }
 
   /** A login form so soon after the screen means either a slow rejection or an expired session. */
-  function handleAcceptedPage(page: PageReport): boolean {
-    const isSameDocument = observationKey.startsWith(page.documentId);
-    if (!isSameDocument || page.interactionCount > 0) stopWatching();
-    if (stage === 'stopped' || !page.form?.isRecognized) return false;
-
+  function revokeAcceptance(): void {
     permit.revokeAcceptance();
     stopWatching();
     onStatusChange('outcome_unknown');
-    return true;
+  }
+
+  function rejectPassword(): void {
+    permit.recordOutcome('rejected');
+    stopWatching();
+    onStatusChange('rejected');
+  }
+
+  function reopenScreen({ page, httpErrorStatus }: Observation): void {
+    const hasFailed = page.hasFailureText || httpErrorStatus !== null;
+    // Some start pages show their login form to a logged-in session too.
+    if (!hasFailed && isRequestedScreen(submission.formPage.url, submission.requestedUrl)) submission.canReject = false;
+    submission.canReopen = false;
+    debouncer.resetVerdict();
+    onDeepLinkLost();
+  }
+
+  function applyVerdict(observation: Observation): void {
+    const { verdict } = observation;
+    if (verdict === 'accepted') return acceptPassword();
+    if (verdict === 'rejected') return rejectPassword();
+    if (verdict === 'deep_link_lost') return reopenScreen(observation);
+    if (verdict === 'undecidable') submission.canReject = false;
+    if (verdict === 'unknown' || hasTimedOut) permit.recordOutcome('unknown');
+  }
+
+  function observePage(page: PageReport, httpErrorStatus: number | null): void {
+    const verdict = judgeSubmission(page, httpErrorStatus, submission);
+    if (verdict === 'unrelated_login') return stopWatching();
+    debouncer.addObservation({ page, httpErrorStatus, verdict });
+    const currentVerdict = debouncer.getVerdict();
+    onStatusChange(currentVerdict === 'pending' && hasTimedOut ? 'outcome_unknown' : LOGIN_STATUSES[currentVerdict]);
   }
 
   return {
     stopWatching,
     handlePage: (page, httpErrorStatus) => {
-      if (stage === 'carried_over' && (page.form || httpErrorStatus === 401)) stopWatching();
-      if (stage === 'stopped') return false;
-      if (stage === 'accepted') return handleAcceptedPage(page);
-
-      verdict = judgeSubmission(page, httpErrorStatus, submission);
-      const key = `${page.documentId} ${page.readyState} ${verdict}`;
-      if (key !== observationKey) scheduleVerdict(page);
-      observationKey = key;
-      return true;
+      if (stage === 'accepted' && page.form?.isRecognized) {
+        revokeAcceptance();
+        return true;
+      }
+      if (stage === 'watching') observePage(page, httpErrorStatus);
+      return stage === 'watching';
+    },
+    handleTouch: () => {
+      if (stage === 'accepted') stopWatching();
+      submission.canReject = false;
+      // After a one-time code the deep link can still be lost. From the screen, the user navigates freely.
+      if (debouncer.getVerdict() === 'accepted') submission.canReopen = false;
     },
     handleLoadStart: (requestedUrl) => {
-      const isUnconfirmed = stage === 'watching' || stage === 'carried_over';
-      stopWatching();
-      if (!isUnconfirmed || (verdict !== 'accepted' && verdict !== 'undecidable')) return;
-      stage = 'carried_over';
-      submission = { ...submission, requestedUrl, hasReopened: true };
+      if (stage !== 'watching' || !['accepted', 'undecidable'].includes(debouncer.getVerdict())) return stopWatching();
+      debouncer.resetVerdict();
+      Object.assign(submission, { requestedUrl, canReopen: false, canReject: false });
     },
   };
 }

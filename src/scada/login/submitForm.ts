@@ -23,16 +23,18 @@ const UNSUBMITTED_RESULTS = {
   form_changed: { type: 'form_changed' },
   filled: { type: 'not_submitted', notice: 'input_required' },
   username_unavailable: { type: 'not_submitted', notice: 'username_unavailable' },
+  no_answer: { type: 'not_submitted', notice: 'outcome_unknown' },
 } as const;
 
 /** Sends the credentials that `form` asks for to the page. The password is sent only with a permit. */
 export async function submitForm(options: SubmitFormOptions): Promise<SubmitFormResult> {
   const { channel, login, page, form, isConfirmed, signal } = options;
 
-  function fillForm(password: string): Promise<keyof typeof UNSUBMITTED_RESULTS | 'submitted'> {
+  async function fillForm(password: string): Promise<keyof typeof UNSUBMITTED_RESULTS | 'submitted'> {
     const { documentId, interactionCount } = page;
     const credentials = { username: login.getSystem().username, password };
-    return channel.runCommand({ name: 'fill_form', documentId, interactionCount, form, credentials }, fillResultSchema);
+    const command = { name: 'fill_form', documentId, interactionCount, form, credentials } as const;
+    return (await channel.runCommand(command, fillResultSchema)) ?? 'no_answer';
   }
 
   if (form.step === 'username') {
@@ -49,6 +51,6 @@ export async function submitForm(options: SubmitFormOptions): Promise<SubmitForm
 
   const fillResult = await fillForm(passwordResult.password);
   if (fillResult === 'submitted') return { type: 'password_submitted', permit };
-  permit.recordOutcome('not_submitted');
+  permit.recordOutcome(fillResult === 'no_answer' ? 'unknown' : 'not_submitted');
   return UNSUBMITTED_RESULTS[fillResult];
 }

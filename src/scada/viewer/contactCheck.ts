@@ -5,16 +5,6 @@ import type { HttpClient } from '@/services/HttpClient';
 import { CONTACT_TIMEOUT_MS } from './heartbeat';
 import type { PageChannel } from './pageChannel';
 
-function checkContactFromPage(channel: PageChannel, url: string): Promise<boolean> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(false), CONTACT_TIMEOUT_MS);
-    void channel.runCommand({ name: 'check_contact', url }, z.boolean()).then((hasContact) => {
-      clearTimeout(timer);
-      resolve(hasContact);
-    });
-  });
-}
-
 /**
  * Returns a function that sends an anonymous request to `url`. Any HTTP status is contact.
  * iOS can deny the app the local network while the web view still reaches it, so the page
@@ -26,10 +16,12 @@ export function createContactCheck(http: HttpClient, channel: PageChannel, url: 
   return async () => {
     const [result, hasPageContact] = await Promise.all([
       http.sendGetRequest({ url, timeoutMs: CONTACT_TIMEOUT_MS }),
-      appAccess === 'failing' && channel.isPageCurrent() && checkContactFromPage(channel, url),
+      appAccess === 'failing' &&
+        channel.isPageCurrent() &&
+        channel.runCommand({ name: 'check_contact', url }, z.boolean()),
     ]);
     if (result.type === 'response') appAccess = 'working';
     else if (appAccess === 'untested') appAccess = 'failing';
-    return result.type === 'response' || hasPageContact;
+    return result.type === 'response' || hasPageContact === true;
   };
 }

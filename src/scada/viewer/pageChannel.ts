@@ -5,8 +5,19 @@ import { createId } from '@/utils/createId';
 import { parseJson } from '@/utils/parseJson';
 
 import { parseUrl } from '../urls';
+import { CONTACT_TIMEOUT_MS } from './heartbeat';
 import { type PageCommand, pageMessageSchema, type PageReport } from './pageProtocol';
 import { PAGE_SCRIPT_BUNDLE } from './pageScript.generated';
+
+/** Keeps the URL of the bootstrap document distinct from a bookmark of the origin's root. */
+const BOOTSTRAP_PATH = '/?walkdown-bootstrap';
+
+// A document that unloads sends no result.
+const COMMAND_TIMEOUTS_MS: Record<PageCommand['name'], number> = {
+  fill_form: 10_000,
+  request_authentication: 15_000,
+  check_contact: CONTACT_TIMEOUT_MS,
+};
 
 /** The connection to the page script in one web view. */
 export type PageChannel = {
@@ -14,7 +25,7 @@ export type PageChannel = {
   attachDriver: (driver: WebViewDriver | null) => void;
   /** Whether events belong to the document of the last `loadUrl` or its successors. */
   isPageCurrent: () => boolean;
-  /** Ignores the displayed page from now on. Pending commands are never resolved. */
+  /** Ignores the displayed page from now on. Pending commands resolve to null. */
   abandonPage: () => void;
   /**
    * Replaces the page with an empty document of the system's origin. Every load starts with it: both
@@ -23,11 +34,16 @@ export type PageChannel = {
   loadBootstrapDocument: () => Promise<void>;
   loadUrl: (url: string) => void;
   injectPageScript: () => void;
-  /** The command runs only in a document of the system's origin. */
-  runCommand: <Result>(command: PageCommand, resultSchema: z.ZodType<Result>) => Promise<Result>;
+  /** The command runs only in a document of the system's origin. Resolves to null without a valid result in time. */
+  runCommand: <Result>(command: PageCommand, resultSchema: z.ZodType<Result>) => Promise<Result | null>;
   /** Returns the report in the message, if it is valid and from the current page. */
   receiveMessage: (data: string, senderUrl: string) => PageReport | null;
 };
+
+/** In its own events, Android can report the bootstrap document under a data: URL. */
+export function isBootstrapUrl(url: string): boolean {
+  return url.endsWith(BOOTSTRAP_PATH) || url.startsWith('data:text/html');
+}
 
 export function createPageChannel(systemOrigin: string): PageChannel {
   // Frames of any origin can post messages, but only the main frame receives the token.
@@ -42,14 +58,13 @@ export function createPageChannel(systemOrigin: string): PageChannel {
   function sendPendingBootstrap(): void {
     if (!pendingBootstrap) return;
     const html = `<!doctype html><title>${pendingBootstrap.title}</title><link rel="icon" href="data:,">`;
-    // The query keeps this URL distinct from a bookmark of the origin's root.
-    driver?.loadHtml(html, `${systemOrigin}/?walkdown-bootstrap`);
+    driver?.loadHtml(html, systemOrigin + BOOTSTRAP_PATH);
   }
 
   function abandonPage(): void {
     isPageCurrent = false;
     pendingBootstrap = null;
-    resultListeners.clear();
+    for (const listener of resultListeners.values()) listener(null);
   }
 
   return {
@@ -74,10 +89,11 @@ export function createPageChannel(systemOrigin: string): PageChannel {
     runCommand: (command, resultSchema) =>
       new Promise((resolve) => {
         const commandId = nextCommandId++;
+        const timer = setTimeout(() => resultListeners.get(commandId)?.(null), COMMAND_TIMEOUTS_MS[command.name]);
         resultListeners.set(commandId, (result) => {
-          const parsedResult = resultSchema.safeParse(result);
+          clearTimeout(timer);
           resultListeners.delete(commandId);
-          if (parsedResult.success) resolve(parsedResult.data);
+          resolve(resultSchema.safeParse(result).data ?? null);
         });
         // The document can change before the script arrives, and no page can forge location.origin.
         const call = `window.runWalkdownCommand(${commandId}, ${JSON.stringify(command)})`;

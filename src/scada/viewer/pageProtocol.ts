@@ -22,7 +22,7 @@ const pageReportSchema = z.object({
   form: loginFormSchema.nullable(),
   /** Whether a password or one-time code field is visible, in a login form or elsewhere. */
   hasSecretField: z.boolean(),
-  /** Whether the server delivered the document with a text such as "wrong password". */
+  /** Whether the server delivered the document, or one of its frames, with a text such as "wrong password". */
   hasFailureText: z.boolean(),
   /** What this document has seen of the password that was submitted in it. */
   submission: z.enum(['none', 'pending', 'answered', 'inconclusive', 'rejected']),

@@ -1,28 +1,17 @@
 import type { WebViewEvent } from '@/services/WebView';
 
-import { createFormLogin, type SessionLoginState } from '../login/formLogin';
-import { authenticateOverHttp } from '../login/httpAuthentication';
-import type { SystemLogin } from '../login/systemLogins';
+import { createFormLogin } from '../login/formLogin';
 import { isSystemUrl } from '../urls';
-import type { PageChannel } from './pageChannel';
-import type { Credentials } from './pageProtocol';
+import { isBootstrapUrl } from './pageChannel';
 import { createPageTracker } from './pageTracker';
-import type { LoadFailure, ViewerEvent } from './viewerState';
+import { confirmBiometrics, requestScreen, type ScreenRequest } from './requestScreen';
 
 const LOAD_TIMEOUT_MS = 15_000;
 
-export type LoginRequest = { isConfirmed: boolean; typedCredentials?: Credentials };
-
-type ScreenLoadOptions = LoginRequest & {
-  url: string;
-  channel: PageChannel;
-  login: SystemLogin;
-  session: SessionLoginState;
-  /** Aborts when the load has failed or is replaced. */
-  signal: AbortSignal;
-  dispatch: (event: ViewerEvent) => void;
+type ScreenLoadOptions = ScreenRequest & {
   onLoaded: () => void;
-  onFailure: (failure: LoadFailure) => void;
+  /** The page has called history.back() in the first document of this load. */
+  onBackRequested: () => void;
 };
 
 export type ScreenLoad = {
@@ -38,7 +27,7 @@ export function startScreenLoad(options: ScreenLoadOptions): ScreenLoad {
     ...options,
     requestedUrl: url,
     onStatusChange: (loginStatus) => dispatch({ type: 'login_status_changed', loginStatus }),
-    onDeepLinkLost: () => void requestScreen(null),
+    onDeepLinkLost: () => startRequest(null),
   });
   const tracker = createPageTracker(formLogin, dispatch);
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -56,38 +45,18 @@ export function startScreenLoad(options: ScreenLoadOptions): ScreenLoad {
     isLoaded = true;
   }
 
-  async function answerChallenge(challengeUrl: string): Promise<void> {
-    const result = await authenticateOverHttp({
-      ...options,
-      url: challengeUrl,
-      onLoginStart: () => dispatch({ type: 'login_status_changed', loginStatus: 'logging_in' }),
-    });
-    if (signal.aborted || result === 'not_challenged') return;
-    if (result !== 'authenticated') return onFailure(result);
-    session.isHttpAuthenticated = true;
-    if (!options.typedCredentials) dispatch({ type: 'login_status_changed', loginStatus: 'logged_in' });
-  }
-
-  async function requestScreen(challengeUrl: string | null): Promise<void> {
+  function startRequest(challengeUrl: string | null): void {
     restartTimeout(() => onFailure('unreachable'));
-    await channel.loadBootstrapDocument();
-    if (challengeUrl) await answerChallenge(challengeUrl);
-    if (!signal.aborted) channel.loadUrl(url);
+    void requestScreen(options, challengeUrl);
   }
 
   async function runLoad(): Promise<void> {
     const system = login.getSystem();
-    if (system.requiresBiometrics && system.secretRef !== null) {
-      dispatch({ type: 'phase_changed', phase: 'awaiting_biometrics' });
-      const { status } = await login.readPassword();
-      if (signal.aborted) return;
-      if (status !== 'success') return onFailure(status);
-      dispatch({ type: 'phase_changed', phase: 'connecting' });
-    }
+    if (system.requiresBiometrics && system.secretRef !== null) await confirmBiometrics(options);
     // A service worker can answer in place of the server, and then no 401 reaches the app.
     const needsAuthentication =
       system.usesHttpAuthentication && !session.isHttpAuthenticated && isSystemUrl(system, url);
-    await requestScreen(needsAuthentication ? url : null);
+    if (!signal.aborted) startRequest(needsAuthentication ? url : null);
   }
 
   function handleUnauthorized(challengeUrl: string): void {
@@ -96,12 +65,13 @@ export function startScreenLoad(options: ScreenLoadOptions): ScreenLoad {
     // Logging in has not helped, so the account has no access to this screen.
     if (hasHandledChallenge) return tracker.handleHttpError(challengeUrl, 403);
     hasHandledChallenge = true;
-    void requestScreen(challengeUrl);
+    startRequest(challengeUrl);
   }
 
   function handleMessage(data: string, senderUrl: string): void {
     const report = channel.receiveMessage(data, senderUrl);
     if (!report) return;
+    if (isBootstrapUrl(report.url) && tracker.wasTouched()) return options.onBackRequested();
     tracker.handleReport(report);
     // The server has answered, so a page that is still parsing at the timeout is shown as it is.
     if (report.readyState === 'loading') restartTimeout(finishLoading);
@@ -115,7 +85,7 @@ export function startScreenLoad(options: ScreenLoadOptions): ScreenLoad {
     if (event.type === 'url_changed') {
       // Android's own injection can arrive before the new document, and is then repeated only at its load event.
       channel.injectPageScript();
-      tracker.handleUrlChange(event.url);
+      if (!isBootstrapUrl(event.url)) tracker.handleUrlChange(event.url);
     }
     if (event.type === 'http_error' && event.httpStatus === 401) handleUnauthorized(event.url);
     if (event.type === 'http_error' && event.httpStatus !== 401) tracker.handleHttpError(event.url, event.httpStatus);

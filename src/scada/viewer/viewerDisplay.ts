@@ -1,4 +1,4 @@
-import type { LoadFailure, LoginNotice, ViewerState } from './viewerState';
+import type { LoadFailure, LoginNotice, LoginStatus, ViewerState } from './viewerState';
 
 export type ProgressStep = 'awaiting_biometrics' | 'connecting' | 'logging_in';
 
@@ -12,8 +12,9 @@ export type ViewerDisplay =
   | { type: 'stale'; lastContactAt: number | null }
   | { type: 'page'; loginNotice: LoginNotice | null };
 
-function toViewerError(httpStatus: number): ViewerError {
-  if (httpStatus === 401 || httpStatus === 403) return 'no_access';
+function toViewerError(httpStatus: number, loginStatus: LoginStatus): ViewerError {
+  if (httpStatus === 401) return loginStatus === 'rejected' ? 'http_login_rejected' : 'http_login_required';
+  if (httpStatus === 403) return 'no_access';
   return httpStatus === 404 || httpStatus === 410 ? 'not_found' : 'server_error';
 }
 
@@ -23,7 +24,9 @@ export function getViewerDisplay(state: ViewerState): ViewerDisplay {
   if (failure) return { type: 'error', error: failure };
   if (loginStatus === 'logging_in') return { type: 'progress', step: 'logging_in' };
   // Some servers deliver their login form with an error status.
-  if (httpErrorStatus && !state.page?.hasLoginForm) return { type: 'error', error: toViewerError(httpErrorStatus) };
+  if (httpErrorStatus && !state.page?.hasLoginForm) {
+    return { type: 'error', error: toViewerError(httpErrorStatus, loginStatus) };
+  }
   if (phase !== 'loaded') return { type: 'progress', step: phase };
   if (contact === 'lost') return { type: 'stale', lastContactAt };
   if (contact === 'verifying') return { type: 'verifying' };

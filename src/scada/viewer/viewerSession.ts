@@ -12,11 +12,12 @@ import type { SystemLogin } from '../login/systemLogins';
 import { getBaseUrl, getSystemOrigin, isSystemUrl } from '../urls';
 import { classifyNavigation } from './classifyNavigation';
 import { createContactCheck } from './contactCheck';
-import { startContactMonitor } from './contactMonitor';
 import { findBookmarkByUrl } from './findBookmarkByUrl';
 import { createPageChannel } from './pageChannel';
 import type { Credentials } from './pageProtocol';
-import { type LoginRequest, type ScreenLoad, startScreenLoad } from './screenLoad';
+import type { LoginRequest } from './requestScreen';
+import { type ScreenLoad, startScreenLoad } from './screenLoad';
+import { createStaleDetector } from './staleDetector';
 import {
   INITIAL_VIEWER_STATE,
   type LoadFailure,
@@ -27,9 +28,6 @@ import {
 
 /** A page that terminates its process again within this time is not reloaded automatically. */
 const MIN_CRASH_INTERVAL_MS = 60_000;
-
-/** The OS suspends a hidden page and closes its connections. After this time, the page counts as stale. */
-const MAX_HIDDEN_DURATION_MS = 120_000;
 
 /** One web view and its login at one system. The Viewer and each pane have one. */
 export type ViewerSession = WebViewDelegate & {
@@ -59,22 +57,26 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
   const system = login.getSystem();
   const state$ = observable({ ...INITIAL_VIEWER_STATE });
   const channel = createPageChannel(getSystemOrigin(system));
-  const checkContact = createContactCheck(http, channel, getBaseUrl(system));
   const externalUrls = createEmitter<string>();
   const session: SessionLoginState = { isHttpAuthenticated: false, watcher: null };
   let load: ScreenLoad | null = null;
   let loadController = new AbortController();
-  let stopContactMonitor: (() => void) | null = null;
   let isVisible = true;
-  let lastContactAt: number | null = null;
   let lastCrashAt = -Infinity;
+
+  const staleDetector = createStaleDetector({
+    network,
+    dispatch,
+    checkContact: createContactCheck(http, channel, getBaseUrl(system)),
+    isVisible: () => isVisible,
+    getState: () => state$.peek(),
+    onContactRestored: () => {
+      if (isCurrentUrlBookmarked()) loadCurrentUrl();
+    },
+  });
 
   function dispatch(event: ViewerEvent): void {
     state$.set(reduceViewerState(state$.peek(), event));
-  }
-
-  function setContact(contact: ViewerState['contact']): void {
-    dispatch({ type: 'contact_changed', contact, lastContactAt });
   }
 
   // Any other URL can hold a command, so only the user may request it again.
@@ -82,39 +84,17 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
     return findBookmarkByUrl(store.getData().bookmarks, system, state$.peek().history.at(-1) ?? '') !== undefined;
   }
 
-  function handleContact(wasLost: boolean): void {
-    lastContactAt = Date.now();
-    if (state$.peek().contact === 'verifying') setContact('established');
-    if (wasLost && isCurrentUrlBookmarked()) loadCurrentUrl();
-  }
-
-  function updateContactMonitor(): void {
-    const { phase, failure, contact } = state$.peek();
-    const isNeeded = failure === null ? phase === 'loaded' : failure === 'offline' || failure === 'unreachable';
-    stopContactMonitor?.();
-    if (!isVisible || !isNeeded) return;
-
-    stopContactMonitor = startContactMonitor({
-      network,
-      checkContact,
-      isLostAtStart: contact === 'lost',
-      onContact: handleContact,
-      onLoss: () => setContact('lost'),
-    });
-  }
-
   function abortLoad(): void {
     load = null;
     loadController.abort();
     channel.abandonPage();
-    stopContactMonitor?.();
+    staleDetector.stopDetection();
   }
 
   function handleLoaded(): void {
-    lastContactAt = Date.now();
     dispatch({ type: 'phase_changed', phase: 'loaded' });
     tryWrite(() => recordSystemStatus(store, system.id, 'reachable'));
-    updateContactMonitor();
+    staleDetector.startDetection();
   }
 
   function handleFailure(reportedFailure: LoadFailure): void {
@@ -125,7 +105,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
     if (failure === 'unreachable' || failure === 'certificate') {
       tryWrite(() => recordSystemStatus(store, system.id, 'unreachable'));
     }
-    updateContactMonitor();
+    staleDetector.startDetection();
   }
 
   function loadCurrentUrl(loginRequest: LoginRequest = { isConfirmed: false }): void {
@@ -134,7 +114,6 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
 
     abortLoad();
     loadController = new AbortController();
-    lastContactAt = null;
     dispatch({ type: 'load_started' });
     load = startScreenLoad({
       ...loginRequest,
@@ -146,7 +125,13 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
       signal: loadController.signal,
       onLoaded: handleLoaded,
       onFailure: handleFailure,
+      onBackRequested: goBack,
     });
+  }
+
+  function goBack(): void {
+    dispatch({ type: 'went_back' });
+    loadCurrentUrl();
   }
 
   function recoverFromCrash(): void {
@@ -167,7 +152,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
   function handleWindowRequest(url: string): void {
     if (isSystemUrl(system, url)) {
       dispatch({ type: 'link_followed', url });
-      loadCurrentUrl();
+      loadCurrentUrl({ isConfirmed: false, isPageInitiated: true });
     } else if (['web', 'other_app'].includes(classifyNavigation(url))) {
       externalUrls.emit(url);
     }
@@ -194,14 +179,11 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
       dispatch({ type: 'opened', url, requestId });
       // A service worker could otherwise show a cached screen. Retry loads regardless of the network state.
       if (network.isOnline()) return loadCurrentUrl();
-      setContact('lost');
+      dispatch({ type: 'contact_changed', contact: 'lost', lastContactAt: null });
       handleFailure('offline');
     },
     reloadPage: () => loadCurrentUrl(),
-    goBack: () => {
-      dispatch({ type: 'went_back' });
-      loadCurrentUrl();
-    },
+    goBack,
     confirmLogin: () => {
       if (state$.peek().loginStatus === 'logging_in') return;
       // After a rejection, the page still shows the error of the earlier submission.
@@ -211,9 +193,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
     setVisible: (isNowVisible) => {
       if (isNowVisible === isVisible) return;
       isVisible = isNowVisible;
-      // The page stays dimmed from now until the first check after it is visible again.
-      setContact(lastContactAt !== null && Date.now() - lastContactAt > MAX_HIDDEN_DURATION_MS ? 'lost' : 'verifying');
-      updateContactMonitor();
+      staleDetector.handleVisibilityChange();
       if (state$.peek().failure === 'crashed') recoverFromCrash();
     },
     disposeSession: () => {

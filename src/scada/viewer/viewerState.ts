@@ -1,3 +1,4 @@
+import { isLoginUrl } from '../login/isLoginUrl';
 import { isSameUrl } from '../urls';
 
 /** Why no page is shown. */
@@ -81,7 +82,8 @@ export const INITIAL_VIEWER_STATE: ViewerState = {
 };
 
 function recordUrlChange(state: ViewerState, url: string): ViewerState {
-  if (state.historyMode === 'keep' || url === state.page?.url) return state;
+  // After an expired session, Reload and Back must lead to a screen, and not to the login page.
+  if (state.historyMode === 'keep' || url === state.page?.url || isLoginUrl(url)) return state;
 
   const earlierUrls = state.historyMode === 'push' ? state.history : state.history.slice(0, -1);
   const isRepeated = isSameUrl(url, earlierUrls.at(-1) ?? '');

@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { createPageChannel } from '@/scada/viewer/pageChannel';
 import { createEmptyReport } from '@/scada/viewer/pageProtocol';
 
+jest.useFakeTimers();
+
 const ORIGIN = 'https://plant-a.local';
 const report = createEmptyReport(`${ORIGIN}/login`);
 
@@ -42,6 +44,14 @@ test('a report of an abandoned page is ignored', () => {
   channel.abandonPage();
 
   expect(channel.receiveMessage(message, ORIGIN)).toBeNull();
+});
+
+test('a command without an answer resolves to null', async () => {
+  const result = openChannel().channel.runCommand({ name: 'check_contact', url: ORIGIN }, z.boolean());
+
+  jest.runAllTimers();
+
+  expect(await result).toBeNull();
 });
 
 test.each([

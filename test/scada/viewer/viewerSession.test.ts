@@ -9,6 +9,11 @@ async function terminateProcess(session) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
+async function followLink(session, path) {
+  session.driver.followLink(`https://plant-a.local/scada/${path}`);
+  await jest.advanceTimersByTimeAsync(5000);
+}
+
 test.each([
   ['no_answer', 'unreachable'],
   ['network', 'unreachable'],
@@ -81,6 +86,53 @@ test('nothing is submitted automatically if the submission cannot be recorded', 
   await createTestSession(device).openPath();
 
   expect(device.site.submissions).toEqual([]);
+});
+
+test('after a fill command without an answer, the notice ends with the form', async () => {
+  const device = await createTestDevice();
+  const session = createTestSession(device);
+  jest.spyOn(session.driver, 'runScript').mockImplementation(() => {});
+  await session.openPath();
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(session.getDisplay()).toEqual({ type: 'page', loginNotice: 'outcome_unknown' });
+
+  device.site.login = 'none';
+  await followLink(session, 'screens/boiler');
+
+  expect(session.getDisplay()).toEqual(PAGE_DISPLAY);
+});
+
+test('a link that is followed directly after the login is not undone', async () => {
+  const session = createTestSession(await createTestDevice());
+  session.openUrl('https://plant-a.local/scada/screens/boiler', 'request');
+  await jest.advanceTimersByTimeAsync(500);
+
+  await followLink(session, 'screens/filler');
+
+  expect(session.state$.peek().page.url).toBe('https://plant-a.local/scada/screens/filler');
+  expect(session.getSystem().loginState).toBe('ready');
+});
+
+test('a link into an area with HTTP authentication offers the login', async () => {
+  const device = await createTestDevice();
+  const session = createTestSession(device);
+  device.site.login = 'none';
+  await session.openPath();
+  device.site.login = 'http';
+
+  await followLink(session, 'service');
+
+  expect(session.getDisplay()).toEqual({ type: 'error', error: 'http_login_required' });
+});
+
+test('reloadPage on a login page requests the screen before it', async () => {
+  const { session, site } = await openTestSession();
+  await followLink(session, 'login?expired=1');
+
+  session.reloadPage();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(site.requestedUrls.at(-1)).toMatch(/screens\/boiler$/);
 });
 
 test('a bookmarked screen is loaded again after its process terminates', async () => {
