@@ -2,6 +2,7 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import type { Browser } from '@playwright/test';
 
+import { INCOMPLETE_PAGE_DELAY_MS } from '@/scada/login/verdictDebouncer';
 import { DEFAULT_PORTS } from '@/scada/urls';
 import type { Credentials } from '@/scada/viewer/pageProtocol';
 import type { ViewerDisplay } from '@/scada/viewer/viewerDisplay';
@@ -10,7 +11,7 @@ import type { System } from '@/store/schemas/system';
 import { type ChromiumViewer, createChromiumInstallation } from './chromiumViewer';
 
 /** Longer than the Viewer waits before it trusts an outcome, so that a late login form is seen too. */
-const STABLE_DURATION_MS = 3000;
+const STABLE_DURATION_MS = INCOMPLETE_PAGE_DELAY_MS + 1000;
 const POLL_INTERVAL_MS = 20;
 const CHECK_TIMEOUT_MS = 60_000;
 
@@ -27,12 +28,19 @@ export type LoginCheckResult = {
 
 type LoginCheckOptions = { url: URL; credentials: Credentials; screenshotPath?: string };
 
-/** Resolves to the time of the last change, once the session's state has stopped changing. */
+// The title is left out, because some screens show a clock or an alarm count in it.
+function getProgressKey(viewer: ChromiumViewer): string {
+  return JSON.stringify([viewer.getDisplay(), viewer.session.state$.peek().page?.url]);
+}
+
+/** Resolves to the time of the last change, once the display and the URL have stopped changing. */
 async function waitUntilStable(viewer: ChromiumViewer): Promise<number> {
   const deadline = Date.now() + CHECK_TIMEOUT_MS;
   let changeTime = Date.now();
+  let progressKey = getProgressKey(viewer);
   const unsubscribe = viewer.session.state$.onChange(() => {
-    changeTime = Date.now();
+    if (getProgressKey(viewer) !== progressKey) changeTime = Date.now();
+    progressKey = getProgressKey(viewer);
   });
   while (
     Date.now() < deadline &&
@@ -46,7 +54,6 @@ async function waitUntilStable(viewer: ChromiumViewer): Promise<number> {
 
 function getLoginStatus(display: ViewerDisplay, system: System, submissionCount: number): LoginStatus {
   if (system.loginState === 'rejected') return 'auth_failed';
-  if (display.type === 'error' && display.error === 'no_access') return 'auth_failed';
   if (display.type === 'error' && display.error.startsWith('http_login')) return 'confirmation_required';
   if (display.type !== 'page') return 'unreachable';
   if (display.loginNotice || system.loginState === 'submitted') return 'confirmation_required';

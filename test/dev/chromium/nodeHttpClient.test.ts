@@ -1,11 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 
 import { createNodeHttpClient } from '../../../dev/chromium/nodeHttpClient';
 import { OPERATOR_ACCOUNT } from '../../../dev/fixtures/accounts';
 import { type ScadaServer, startScadaServer } from '../../../dev/scada-server/startScadaServer';
+import { startSelfSignedServer } from '../../utils/startSelfSignedServer';
 
 let server: ScadaServer;
 
@@ -17,14 +15,6 @@ afterEach(() => server.close());
 
 function sendGetRequest(url, options = {}) {
   return createNodeHttpClient().sendGetRequest({ url, timeoutMs: 30_000, ...options });
-}
-
-async function startSelfSignedServer() {
-  const commandArguments = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout -'.split(' ');
-  const pem = execFileSync('openssl', commandArguments, { stdio: 'pipe' });
-  const httpsServer = createServer({ key: pem, cert: pem }).listen(0, '127.0.0.1');
-  await once(httpsServer, 'listening');
-  return httpsServer;
 }
 
 test('a redirect is not followed', async () => {
