@@ -49,7 +49,7 @@ test('a rejected password is not submitted after a restart', async () => {
 
 test('after a termination during a submission, the next start offers the button', async () => {
   const device = await createTestDevice();
-  void createTestSession(device).openUrl('https://plant-a.local/scada/', 'request');
+  createTestSession(device).openUrl('https://plant-a.local/scada/', 'request');
   await jest.advanceTimersByTimeAsync(0);
   jest.clearAllTimers();
 
