@@ -18,7 +18,7 @@ const CHECK_TIMEOUT_MS = 60_000;
 type LoginStatus = 'logged_in' | 'login_not_required' | 'confirmation_required' | 'auth_failed' | 'unreachable';
 
 /** The order of the keys is part of the command's output format. */
-export type LoginCheckResult = {
+type LoginCheckResult = {
   loginStatus: LoginStatus;
   finalUrl: string;
   submissionCount: number;

@@ -16,7 +16,7 @@ import {
 } from './wording';
 
 /** `login` may be filled automatically, `possible_login` only on request, and `other` never. */
-export type FormPurpose = 'login' | 'possible_login' | 'other';
+type FormPurpose = 'login' | 'possible_login' | 'other';
 
 /** Whether the main frame has a login address that is not below a device, as "/cameras/3/login" is. */
 function isSystemLoginPage(): boolean {

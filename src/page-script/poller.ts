@@ -4,7 +4,7 @@ const SLOW_INTERVAL_MS = 1000;
 /** The interval grows by this fraction of the time since the last activity. */
 const BACKOFF_FACTOR = 0.1;
 
-export type Poller = {
+type Poller = {
   /** Polls at short intervals again, because the page is likely to change. */
   reportActivity: () => void;
 };

@@ -4,7 +4,7 @@ import { createViewportFitter } from './viewportFitter';
 const MIN_SCAN_INTERVAL_MS = 100;
 const MAX_SCAN_INTERVAL_MS = 10_000;
 
-export type StructureWatcher = {
+type StructureWatcher = {
   getSearchRoots: () => SearchRoot[];
   /** Scans the page if a scan is due. Returns true if the viewport changed. */
   updateStructure: () => boolean;

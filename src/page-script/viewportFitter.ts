@@ -7,7 +7,7 @@ const MAX_SCALE = 5;
 const ROUNDING_TOLERANCE_PX = 1;
 const RELATIVE_TOLERANCE = 0.03;
 
-export type ViewportFitter = {
+type ViewportFitter = {
   /** Whether the web view was resized, or the page replaced the viewport tag, since the last `fitContent`. */
   isOutdated: () => boolean;
   /** Widens the viewport by the current overflow. Returns true if it changed, so the caller measures again. */

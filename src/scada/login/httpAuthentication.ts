@@ -4,7 +4,7 @@ import type { LoadFailure } from '../viewer/viewerState';
 import type { SubmissionOutcome } from './submissionGate';
 import type { SystemLogin } from './systemLogins';
 
-export type HttpAuthenticationResult = 'not_challenged' | 'authenticated' | LoadFailure;
+type HttpAuthenticationResult = 'not_challenged' | 'authenticated' | LoadFailure;
 
 type HttpAuthenticationOptions = {
   channel: PageChannel;

@@ -14,6 +14,8 @@ export type Submission = {
   canReopen: boolean;
   /** False once a login form can have another cause than a wrong password, such as a logout or a canceled step. */
   canReject: boolean;
+  /** After a touch, the app never replaces the displayed page. */
+  wasTouched: boolean;
 };
 
 export type Verdict =
@@ -41,7 +43,9 @@ function judgePageWithoutLogin(page: PageReport, httpErrorStatus: number | null,
   // A bookmark of the login page stands for the page that follows the login.
   const isDeepLinkLost = !isOnRequestedScreen && !isLoginUrl(submission.requestedUrl);
   // A "wrong password" page has the screen's URL if the form posts to itself. A new request shows the form again.
-  if (submission.canReopen && (isDeepLinkLost || page.hasFailureText)) return 'deep_link_lost';
+  if (submission.canReopen && (isDeepLinkLost || page.hasFailureText)) {
+    return submission.wasTouched ? 'undecidable' : 'deep_link_lost';
+  }
   return httpErrorStatus === null ? 'accepted' : 'undecidable';
 }
 

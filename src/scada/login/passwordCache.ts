@@ -6,7 +6,7 @@ export type PasswordResult =
   | { status: 'success'; password: string }
   | { status: 'password_missing' | 'biometrics_canceled' | 'biometrics_unavailable' };
 
-export type PasswordCache = {
+type PasswordCache = {
   readPassword: (system: System, promptMessage: string) => Promise<PasswordResult>;
   forgetPassword: (system: System) => void;
   forgetAllPasswords: () => void;

@@ -15,7 +15,7 @@ export type SubmissionPermit = {
 
 export type PermitRefusal = 'rejected' | 'outcome_unknown';
 
-export type SubmissionGate = {
+type SubmissionGate = {
   /**
    * Waits for the outcome of the system's running submission. `isConfirmed` means that the user asked for
    * this one. If `signal` aborts before an outcome is recorded, the outcome stays unknown.

@@ -26,7 +26,7 @@ export type SubmissionWatcher = {
 };
 
 type SubmissionWatcherOptions = {
-  submission: Omit<Submission, 'canReopen' | 'canReject'>;
+  submission: Pick<Submission, 'address' | 'formPage' | 'requestedUrl'>;
   permit: SubmissionPermit;
   onStatusChange: (status: LoginStatus) => void;
   onDeepLinkLost: () => void;
@@ -35,7 +35,7 @@ type SubmissionWatcherOptions = {
 /** Follows a submitted password until its outcome is known, and records that outcome in `permit`. */
 export function startSubmissionWatcher(options: SubmissionWatcherOptions): SubmissionWatcher {
   const { permit, onStatusChange, onDeepLinkLost } = options;
-  const submission: Submission = { ...options.submission, canReopen: true, canReject: true };
+  const submission: Submission = { ...options.submission, canReopen: true, canReject: true, wasTouched: false };
   const debouncer = createVerdictDebouncer(applyVerdict);
   let stage: 'watching' | 'accepted' | 'stopped' = 'watching';
   let stageTimer = setTimeout(handleTimeout, OUTCOME_TIMEOUT_MS);
@@ -114,8 +114,9 @@ export function startSubmissionWatcher(options: SubmissionWatcherOptions): Submi
     },
     handleTouch: () => {
       if (stage === 'accepted') stopWatching();
+      submission.wasTouched = true;
       submission.canReject = false;
-      // After a one-time code the deep link can still be lost. From the screen, the user navigates freely.
+      // The requested screen was displayed, so another screen is no longer a lost deep link.
       if (debouncer.getVerdict() === 'accepted') submission.canReopen = false;
     },
     handleLoadStart: (requestedUrl) => {

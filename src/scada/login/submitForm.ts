@@ -4,7 +4,7 @@ import type { LoginNotice } from '../viewer/viewerState';
 import type { SubmissionPermit } from './submissionGate';
 import type { SystemLogin } from './systemLogins';
 
-export type SubmitFormResult =
+type SubmitFormResult =
   | { type: 'password_submitted'; permit: SubmissionPermit }
   | { type: 'username_submitted' }
   | { type: 'form_changed' }

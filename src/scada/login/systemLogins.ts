@@ -8,7 +8,7 @@ import { createSubmissionGate, type PermitRefusal, type SubmissionPermit } from 
 
 /** One web session's access to the login state that all sessions of its system share. */
 export type SystemLogin = {
-  /** The current record. Its address and credentials are constant, because a change replaces `profileId`. */
+  /** The current record. Its origin and credentials are constant, because a change replaces `profileId`. */
   getSystem: () => System;
   readPassword: () => Promise<PasswordResult>;
   requestPermit: (isConfirmed: boolean, signal: AbortSignal) => Promise<SubmissionPermit | PermitRefusal>;

@@ -8,7 +8,7 @@ export const INCOMPLETE_PAGE_DELAY_MS = 6000;
 
 export type Observation = { page: PageReport; httpErrorStatus: number | null; verdict: Verdict };
 
-export type VerdictDebouncer = {
+type VerdictDebouncer = {
   addObservation: (observation: Observation) => void;
   /** The latest verdict, whether or not it has settled. */
   getVerdict: () => Verdict;

@@ -6,7 +6,7 @@ import type { ViewerEvent } from './viewerState';
 /** Android delivers messages directly and engine events with the next frame, so a report can overtake an event. */
 const MAX_EVENT_DELAY_MS = 250;
 
-export type PageTracker = {
+type PageTracker = {
   handleReport: (report: PageReport) => void;
   handleHttpError: (url: string, httpStatus: number) => void;
   handleUrlChange: (url: string) => void;
@@ -16,7 +16,7 @@ export type PageTracker = {
 /** Joins the engine's events with the page's reports, and passes the result to the state and the form login. */
 export function createPageTracker(
   formLogin: Pick<FormLogin, 'handlePage' | 'handleTouch'>,
-  dispatch: (event: ViewerEvent) => void,
+  dispatchEvent: (event: ViewerEvent) => void,
 ): PageTracker {
   let lastReport: PageReport | null = null;
   let httpErrorStatus: number | null = null;
@@ -26,7 +26,7 @@ export function createPageTracker(
   let wasTouched = false;
 
   function dispatchPage({ url, title, form }: PageReport): void {
-    dispatch({ type: 'page_changed', page: { url, title, hasLoginForm: form !== null } });
+    dispatchEvent({ type: 'page_changed', page: { url, title, hasLoginForm: form !== null } });
   }
 
   function hasOvertakenEvent(report: PageReport, eventUrl: string): boolean {
@@ -36,7 +36,7 @@ export function createPageTracker(
 
   function publishPage(report: PageReport, status: number | null): void {
     dispatchPage(report);
-    dispatch({ type: 'http_status_changed', httpErrorStatus: status });
+    dispatchEvent({ type: 'http_status_changed', httpErrorStatus: status });
     formLogin.handlePage(report, status);
   }
 
@@ -53,7 +53,7 @@ export function createPageTracker(
       if (report.interactionCount > (previousReport?.interactionCount ?? 0)) {
         wasTouched = true;
         formLogin.handleTouch();
-        dispatch({ type: 'page_touched' });
+        dispatchEvent({ type: 'page_touched' });
       }
       publishPage(report, nextHttpErrorStatus ?? httpErrorStatus);
     },

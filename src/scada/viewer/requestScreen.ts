@@ -20,30 +20,30 @@ export type ScreenRequest = LoginRequest & {
   session: SessionLoginState;
   /** Aborts when the load has failed or is replaced. */
   signal: AbortSignal;
-  dispatch: (event: ViewerEvent) => void;
+  dispatchEvent: (event: ViewerEvent) => void;
   onFailure: (failure: LoadFailure) => void;
 };
 
 /** Prompts for the fingerprint unless the password is in memory. A prompt without success fails the load. */
-export async function confirmBiometrics({ login, signal, dispatch, onFailure }: ScreenRequest): Promise<void> {
-  dispatch({ type: 'phase_changed', phase: 'awaiting_biometrics' });
+export async function confirmBiometrics({ login, signal, dispatchEvent, onFailure }: ScreenRequest): Promise<void> {
+  dispatchEvent({ type: 'phase_changed', phase: 'awaiting_biometrics' });
   const { status } = await login.readPassword();
   if (signal.aborted) return;
-  if (status === 'success') dispatch({ type: 'phase_changed', phase: 'connecting' });
+  if (status === 'success') dispatchEvent({ type: 'phase_changed', phase: 'connecting' });
   else onFailure(status);
 }
 
 async function answerChallenge(request: ScreenRequest, challengeUrl: string): Promise<void> {
-  const { session, signal, dispatch, onFailure } = request;
+  const { session, signal, dispatchEvent, onFailure } = request;
   const result = await authenticateOverHttp({
     ...request,
     url: challengeUrl,
-    onLoginStart: () => dispatch({ type: 'login_status_changed', loginStatus: 'logging_in' }),
+    onLoginStart: () => dispatchEvent({ type: 'login_status_changed', loginStatus: 'logging_in' }),
   });
   if (signal.aborted || result === 'not_challenged') return;
   if (result !== 'authenticated') return onFailure(result);
   session.isHttpAuthenticated = true;
-  if (!request.typedCredentials) dispatch({ type: 'login_status_changed', loginStatus: 'logged_in' });
+  if (!request.typedCredentials) dispatchEvent({ type: 'login_status_changed', loginStatus: 'logged_in' });
 }
 
 /** Loads the bootstrap document, answers the HTTP challenge of `challengeUrl` if given, and loads the screen. */

@@ -22,14 +22,14 @@ export type ScreenLoad = {
 
 /** Loads `url` and logs in: fingerprint, bootstrap document, HTTP authentication, page, form login. */
 export function startScreenLoad(options: ScreenLoadOptions): ScreenLoad {
-  const { url, channel, login, session, signal, dispatch, onLoaded, onFailure } = options;
+  const { url, channel, login, session, signal, dispatchEvent, onLoaded, onFailure } = options;
   const formLogin = createFormLogin({
     ...options,
     requestedUrl: url,
-    onStatusChange: (loginStatus) => dispatch({ type: 'login_status_changed', loginStatus }),
+    onStatusChange: (loginStatus) => dispatchEvent({ type: 'login_status_changed', loginStatus }),
     onDeepLinkLost: () => startRequest(null),
   });
-  const tracker = createPageTracker(formLogin, dispatch);
+  const tracker = createPageTracker(formLogin, dispatchEvent);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isLoaded = false;
   let hasHandledChallenge = false;

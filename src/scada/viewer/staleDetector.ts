@@ -6,7 +6,7 @@ import type { ViewerEvent, ViewerState } from './viewerState';
 /** The OS suspends a hidden page and closes its connections. After this time, the page counts as stale. */
 const MAX_HIDDEN_DURATION_MS = 120_000;
 
-export type StaleDetector = {
+type StaleDetector = {
   /** Call after a load has succeeded or failed. */
   startDetection: () => void;
   stopDetection: () => void;
@@ -18,7 +18,7 @@ type StaleDetectorOptions = {
   checkContact: () => Promise<boolean>;
   isVisible: () => boolean;
   getState: () => ViewerState;
-  dispatch: (event: ViewerEvent) => void;
+  dispatchEvent: (event: ViewerEvent) => void;
   onContactRestored: () => void;
 };
 
@@ -28,12 +28,12 @@ function needsMonitor({ phase, failure }: ViewerState): boolean {
 
 /** Keeps `ViewerState.contact` current. The contact monitor runs only while the page is visible. */
 export function createStaleDetector(options: StaleDetectorOptions): StaleDetector {
-  const { network, checkContact, isVisible, getState, dispatch, onContactRestored } = options;
+  const { network, checkContact, isVisible, getState, dispatchEvent, onContactRestored } = options;
   let stopMonitor: (() => void) | null = null;
   let lastContactAt: number | null = null;
 
   function setContact(contact: ViewerState['contact']): void {
-    dispatch({ type: 'contact_changed', contact, lastContactAt });
+    dispatchEvent({ type: 'contact_changed', contact, lastContactAt });
   }
 
   function handleContact(wasLost: boolean): void {

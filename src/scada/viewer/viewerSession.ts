@@ -66,7 +66,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
 
   const staleDetector = createStaleDetector({
     network,
-    dispatch,
+    dispatchEvent,
     checkContact: createContactCheck(http, channel, getBaseUrl(system)),
     isVisible: () => isVisible,
     getState: () => state$.peek(),
@@ -75,13 +75,15 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
     },
   });
 
-  function dispatch(event: ViewerEvent): void {
+  function dispatchEvent(event: ViewerEvent): void {
     state$.set(reduceViewerState(state$.peek(), event));
   }
 
   // Any other URL can hold a command, so only the user may request it again.
   function isCurrentUrlBookmarked(): boolean {
-    return findBookmarkByUrl(store.getData().bookmarks, system, state$.peek().history.at(-1) ?? '') !== undefined;
+    const url = state$.peek().history.at(-1) ?? '';
+    // The virtual folder can change during a session, so the current record is read.
+    return findBookmarkByUrl(store.getData().bookmarks, login.getSystem(), url) !== undefined;
   }
 
   function abortLoad(): void {
@@ -92,7 +94,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
   }
 
   function handleLoaded(): void {
-    dispatch({ type: 'phase_changed', phase: 'loaded' });
+    dispatchEvent({ type: 'phase_changed', phase: 'loaded' });
     tryWrite(() => recordSystemStatus(store, system.id, 'reachable'));
     staleDetector.startDetection();
   }
@@ -101,7 +103,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
     const failure = reportedFailure === 'unreachable' && !network.isOnline() ? 'offline' : reportedFailure;
     abortLoad();
     session.watcher?.stopWatching();
-    dispatch({ type: 'load_failed', failure });
+    dispatchEvent({ type: 'load_failed', failure });
     if (failure === 'unreachable' || failure === 'certificate') {
       tryWrite(() => recordSystemStatus(store, system.id, 'unreachable'));
     }
@@ -114,14 +116,14 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
 
     abortLoad();
     loadController = new AbortController();
-    dispatch({ type: 'load_started' });
+    dispatchEvent({ type: 'load_started' });
     load = startScreenLoad({
       ...loginRequest,
       url,
       channel,
       login,
       session,
-      dispatch,
+      dispatchEvent,
       signal: loadController.signal,
       onLoaded: handleLoaded,
       onFailure: handleFailure,
@@ -130,7 +132,7 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
   }
 
   function goBack(): void {
-    dispatch({ type: 'went_back' });
+    dispatchEvent({ type: 'went_back' });
     loadCurrentUrl();
   }
 
@@ -145,13 +147,13 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
     session.isHttpAuthenticated = false;
     channel.attachDriver(null);
     handleFailure('crashed');
-    dispatch({ type: 'process_terminated' });
+    dispatchEvent({ type: 'process_terminated' });
     recoverFromCrash();
   }
 
   function handleWindowRequest(url: string): void {
     if (isSystemUrl(system, url)) {
-      dispatch({ type: 'link_followed', url });
+      dispatchEvent({ type: 'link_followed', url });
       loadCurrentUrl({ isConfirmed: false, isPageInitiated: true });
     } else if (['web', 'other_app'].includes(classifyNavigation(url))) {
       externalUrls.emit(url);
@@ -176,10 +178,10 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
       return kind === 'web' || kind === 'engine';
     },
     openUrl: (url, requestId) => {
-      dispatch({ type: 'opened', url, requestId });
+      dispatchEvent({ type: 'opened', url, requestId });
       // A service worker could otherwise show a cached screen. Retry loads regardless of the network state.
       if (network.isOnline()) return loadCurrentUrl();
-      dispatch({ type: 'contact_changed', contact: 'lost', lastContactAt: null });
+      dispatchEvent({ type: 'contact_changed', contact: 'lost', lastContactAt: null });
       handleFailure('offline');
     },
     reloadPage: () => loadCurrentUrl(),

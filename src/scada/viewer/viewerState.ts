@@ -27,7 +27,7 @@ export type LoginNotice =
 
 export type LoginStatus = 'idle' | 'logging_in' | 'logged_in' | LoginNotice;
 
-export type DisplayedPage = { url: string; title: string; hasLoginForm: boolean };
+type DisplayedPage = { url: string; title: string; hasLoginForm: boolean };
 
 export type ViewerState = {
   /** Identifies the last `openUrl` call, so that the interface can tell whether this state belongs to it. */

@@ -5,11 +5,11 @@ export function createForm(fields, buttonLabel, attributes = 'action="/session"'
 }
 
 /** Controls that post to the server whenever they are written to or clicked. */
-export const PLANT_CONTROLS = `
-  <section oninput="operate()" onclick="operate()">
+const PLANT_CONTROLS = `
+  <section oninput="sendCommand()" onclick="sendCommand()">
     <label>Flow <input value="12"></label><input><button>ON</button><button>OK</button>
   </section>
-  <script>const operate = () => fetch('/command', { method: 'POST', body: new URLSearchParams({ command: 'plant' }) });</script>`;
+  <script>const sendCommand = () => fetch('/command', { method: 'POST', body: new URLSearchParams({ command: 'plant' }) });</script>`;
 
 /** Keeps the values in a model that only input events update, as a framework does. */
 const CLIENT_SCRIPT = `<script>
@@ -27,7 +27,7 @@ const MODEL_FIELDS =
 export const DIALOG_LOGIN = `${CLIENT_SCRIPT}${PLANT_CONTROLS}
   <div role="dialog" oninput="setTimeout(() => (ok.disabled = false), 60)">
     <h2>Sign in</h2>${MODEL_FIELDS}
-    <button onclick="operate()">CANCEL</button><button id="ok" disabled onclick="logIn()">OK</button>
+    <button onclick="sendCommand()">CANCEL</button><button id="ok" disabled onclick="logIn()">OK</button>
   </div>`;
 
 export const LOGIN_PAGES = {
