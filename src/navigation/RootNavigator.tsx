@@ -20,6 +20,14 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// A native modal presentation would cover dialogs, toasts and the app lock.
+const SLIDE_UP_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  // Since iOS 26 the back swipe starts anywhere on the screen, so it would compete with panning a layout.
+  gestureEnabled: false,
+} as const;
+
 export function RootNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -31,8 +39,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="DiagnosticsLog" component={DiagnosticsLogScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
-      {/* Cards that slide up. A native modal presentation would cover dialogs, toasts and the app lock. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+      <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
         <Stack.Screen name="SystemEditor" component={SystemEditorScreen} />
         <Stack.Screen name="BookmarkEditor" component={BookmarkEditorScreen} />
         <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} />

@@ -47,16 +47,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     ));
 
   if (!isTablet) return <BottomBar role="tablist">{buttons}</BottomBar>;
+  const railInsets = {
+    width: insets.left + RAIL_WIDTH,
+    paddingLeft: insets.left + spacing.sm,
+    paddingTop: insets.top + sizes.row + spacing.sm,
+  };
   return (
-    <View
-      role="tablist"
-      style={[styles.rail, { backgroundColor: palette.background, paddingTop: insets.top + sizes.row + spacing.sm }]}
-    >
+    <View role="tablist" style={[styles.rail, railInsets, { backgroundColor: palette.background }]}>
       {buttons}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { width: RAIL_WIDTH, paddingLeft: spacing.sm, gap: spacing.md },
+  rail: { gap: spacing.md },
 });

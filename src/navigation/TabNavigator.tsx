@@ -14,14 +14,17 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-/** The Viewer is a tab without a button, because a popped stack route would unmount its web view. */
+/**
+ * The Viewer is a tab without a button, because a popped stack route would unmount its web view.
+ * `detachInactiveScreens` must stay enabled: without it, an inactive tab gets `display: 'none'`,
+ * and iOS destroys its native views.
+ */
 export function TabNavigator(): ReactNode {
   const { isTablet } = useFormFactor();
 
   return (
     <Tab.Navigator
       backBehavior="history"
-      detachInactiveScreens={false}
       screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -29,6 +29,11 @@ export function ImportResult({ plan }: { plan: ImportPlan }): ReactNode {
     navigation.navigate('SystemEditor', { systemId, isPasswordRequired: true });
   }
 
+  // `navigate` would leave an open Viewer in the tab history, where Android's back button would reopen it.
+  function openHome(): void {
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }
+
   return (
     <StateMessage
       icon={Check}
@@ -41,7 +46,7 @@ export function ImportResult({ plan }: { plan: ImportPlan }): ReactNode {
           <Button
             label={t(nextSystem ? 'setup.result.later' : 'common.done')}
             variant={nextSystem ? 'plain' : 'primary'}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+            onPress={openHome}
           />
         </>
       }
