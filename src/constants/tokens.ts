@@ -20,6 +20,9 @@ export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
 
 export const ANIMATION_DURATION_MS = 180;
 
+/** Limits text in a header, which does not scroll and would otherwise displace the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
 // Android ignores fontWeight for fonts loaded at run time, so each weight is a separate family.
 export const fontFamilies = {
   regular: 'IBMPlexSans_400Regular',

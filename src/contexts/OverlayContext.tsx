@@ -1,6 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
+import { dismissKeyboard } from '@/components/ui/dismissKeyboard';
 import { OverlayFrame, type OverlayPresentation } from '@/components/ui/OverlayFrame';
 
 import { useIsAppLocked } from './AppLockContext';
@@ -46,7 +47,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
           setStack([...openOverlays.current.values()]);
           options.onClose?.();
         }
-        Keyboard.dismiss();
+        dismissKeyboard();
         openOverlays.current.set(id, { id, options, content: options.renderContent(closeOverlay), closeOverlay });
         setStack([...openOverlays.current.values()]);
       },

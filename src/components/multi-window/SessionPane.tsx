@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SessionView } from '@/components/viewer/SessionView';
-import { radius, spacing } from '@/constants/tokens';
+import { MAX_HEADER_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useDialogs } from '@/hooks/useDialogs';
@@ -53,10 +53,22 @@ export function SessionPane(props: SessionPaneProps): ReactNode {
   return (
     <View style={[styles.pane, { backgroundColor: palette.surface, borderColor: palette.border }]}>
       <View style={styles.header}>
-        <AppText role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.title}
+        >
           {name}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.systemName}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.systemName}
+        >
           {screen.otherHost ?? system.name}
         </AppText>
         {viewer.state.history.length > 1 && (

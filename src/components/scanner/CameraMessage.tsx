@@ -1,15 +1,13 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocale } from '@/contexts/LocaleContext';
-import { useFormFactor } from '@/hooks/useFormFactor';
 import type { CameraPermission } from '@/services/Camera';
 
 const TITLE_KEYS = {
@@ -31,22 +29,18 @@ type CameraMessageProps = {
 export function CameraMessage(props: CameraMessageProps): ReactNode {
   const { status, onRequestPermission, onOpenSettings, onRetry, onTypeCode } = props;
   const { t } = useLocale();
-  const { isLandscape, isTablet } = useFormFactor();
-  const isCompact = isLandscape && !isTablet;
-  const ButtonContainer = isCompact ? ButtonRow : Fragment;
   const isFirstRequest = status === 'undetermined';
   const canPrompt = isFirstRequest || status === 'denied';
 
   return (
-    <SafeAreaView edges={['bottom']} style={styles.container}>
+    <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.container}>
       <StateMessage
         icon={isFirstRequest ? CameraIcon : CameraOff}
         tone={isFirstRequest ? 'accent' : 'warning'}
-        size={isCompact ? 'compact' : 'regular'}
         title={t(TITLE_KEYS[status])}
         message={t(status === 'unavailable' ? 'scanner.unavailable.message' : 'scanner.permission.message')}
         actions={
-          <ButtonContainer>
+          <>
             {canPrompt && <Button label={t('scanner.permission.allow')} onPress={onRequestPermission} />}
             {(status === 'denied' || status === 'blocked') && (
               <Button
@@ -57,7 +51,7 @@ export function CameraMessage(props: CameraMessageProps): ReactNode {
             )}
             {status === 'unavailable' && <Button label={t('common.tryAgain')} onPress={onRetry} />}
             <Button label={t('scanner.typedCode.title')} icon={Keyboard} variant="secondary" onPress={onTypeCode} />
-          </ButtonContainer>
+          </>
         }
       />
     </SafeAreaView>

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { spacing } from '@/constants/tokens';
+import { MAX_HEADER_FONT_SCALE, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 
@@ -18,7 +18,7 @@ export function ScannerHeader({ onClose }: { onClose: () => void }): ReactNode {
     <SafeAreaView edges={['top', 'left', 'right']} style={{ backgroundColor: palette.scrim }}>
       <View style={styles.row}>
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        <AppText role="heading" variant="button">
+        <AppText role="heading" variant="button" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('scanner.title')}
         </AppText>
       </View>

@@ -34,7 +34,7 @@ export function Viewfinder({ hasControls, onTypeCode, ...cameraProps }: Viewfind
       {isScreenActive && <CameraView {...cameraProps} isTorchOn={isTorchOn} />}
       <ScanFrame />
       {hasControls && (
-        <SafeAreaView edges={['bottom']}>
+        <SafeAreaView edges={['bottom', 'left', 'right']}>
           <Footer>
             <View style={[styles.hint, { backgroundColor: palette.scrim }]}>
               <AppText variant="label" style={styles.hintText}>

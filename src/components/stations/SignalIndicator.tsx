@@ -14,7 +14,8 @@ export function SignalIndicator({ signalStrength }: { signalStrength: SignalStre
   const { t } = useLocale();
 
   return (
-    <View role="img" aria-label={t(`stations.signal.${signalStrength}`)} style={styles.bars}>
+    // A flattened view would lose its label.
+    <View collapsable={false} role="img" aria-label={t(`stations.signal.${signalStrength}`)} style={styles.bars}>
       {BAR_HEIGHTS.map((height, index) => {
         const backgroundColor = index < FILLED_BAR_COUNTS[signalStrength] ? palette.textMuted : palette.border;
         return <View key={height} style={[styles.bar, { height, backgroundColor }]} />;

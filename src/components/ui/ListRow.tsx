@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/palettes';
 import { opacity, sizes, spacing } from '@/constants/tokens';
@@ -8,6 +8,9 @@ import { usePalette } from '@/contexts/ColorSchemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const MAX_TITLE_LINE_COUNT = 3;
+const MAX_FONT_SCALE_WITH_LEADING = 1.5;
 
 export type ListRowProps = {
   title: string;
@@ -17,6 +20,7 @@ export type ListRowProps = {
   subtitleVariant?: 'caption' | 'monoCaption';
   /** By default the subtitle wraps without a limit. */
   subtitleLineCount?: number;
+  /** Decorative. It is omitted with a very large font, where words would otherwise be split. */
   leading?: ReactNode;
   /** Content at the end of the pressable area, such as a badge. */
   trailing?: ReactNode;
@@ -32,13 +36,18 @@ export type ListRowProps = {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, action, onPress, isDisabled } = props;
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const contentStyle = [styles.content, Boolean(action) && styles.contentBeforeAction];
 
   const content = (
     <>
-      {props.leading}
+      {fontScale <= MAX_FONT_SCALE_WITH_LEADING && props.leading}
       <View style={styles.texts}>
-        <AppText variant={props.titleVariant ?? 'rowTitle'} color={props.titleColor} numberOfLines={3}>
+        <AppText
+          variant={props.titleVariant ?? 'rowTitle'}
+          color={props.titleColor}
+          numberOfLines={Math.ceil(MAX_TITLE_LINE_COUNT * fontScale)}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,13 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ANIMATION_DURATION_MS, radius, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
-import { useLocale } from '@/contexts/LocaleContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormFactor } from '@/hooks/useFormFactor';
 
-import { AppText } from './AppText';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import { IconButton } from './IconButton';
+import { OverlayHeader } from './OverlayHeader';
 import { readableColumn } from './readableColumn';
 
 const MAX_DIALOG_WIDTH = 420;
@@ -43,21 +40,27 @@ export function OverlayFrame({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { isTablet } = useFormFactor();
-  const { t } = useLocale();
   const isDialog = presentation === 'dialog';
   const isCentered = isDialog || isTablet;
+  const header = <OverlayHeader title={title} subtitle={subtitle} isDialog={isDialog} onClose={onClose} />;
   useAnnouncement(title);
 
   return (
-    <View aria-hidden={!isTopmost} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    // A flattened view would not receive VoiceOver's escape gesture.
+    <View aria-hidden={!isTopmost} collapsable={false} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={StyleSheet.absoluteFill}>
-        <Pressable aria-hidden onPress={onClose} style={[styles.fill, { backgroundColor: palette.scrim }]} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={[styles.fill, { backgroundColor: palette.scrim }]}
+        />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
         <View
           style={[
             styles.passThrough,
-            { paddingTop: insets.top + spacing.lg },
+            { paddingTop: insets.top + spacing.lg, marginLeft: insets.left, marginRight: insets.right },
             isCentered ? [styles.center, { paddingBottom: insets.bottom + spacing.lg }] : styles.bottom,
           ]}
         >
@@ -74,24 +77,13 @@ export function OverlayFrame({
               !isCentered && [styles.dockedPanel, { paddingBottom: insets.bottom }],
             ]}
           >
-            <View style={styles.header}>
-              <View style={styles.headerTexts}>
-                <AppText role="heading" variant="heading" numberOfLines={3}>
-                  {title}
-                </AppText>
-                {Boolean(subtitle) && (
-                  <AppText variant="caption" color="textMuted" numberOfLines={3}>
-                    {subtitle}
-                  </AppText>
-                )}
-              </View>
-              {!isDialog && <IconButton icon={X} label={t('common.close')} variant="muted" onPress={onClose} />}
-            </View>
+            {!isDialog && header}
             {presentation === 'fullSheet' ? (
               children
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.content}>
-                {children}
+              <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+                {isDialog && header}
+                <View style={styles.content}>{children}</View>
               </ScrollView>
             )}
           </Animated.View>
@@ -110,7 +102,5 @@ const styles = StyleSheet.create({
   panel: { flexShrink: 1, borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
   dockedPanel: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   dialog: { maxWidth: MAX_DIALOG_WIDTH, padding: spacing.xs },
-  header: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: spacing.md, paddingRight: spacing.sm },
-  headerTexts: { flex: 1, paddingLeft: spacing.lg, paddingTop: spacing.sm + 2, paddingBottom: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, type Ref, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -6,18 +6,23 @@ import { sizes, spacing } from '@/constants/tokens';
 
 import { readableColumn } from './readableColumn';
 
-// The footer sits on the keyboard, and a field's error message is below the caret.
-const CARET_TO_KEYBOARD_DISTANCE = sizes.button + 2 * spacing.md + sizes.row;
+/** Room for the lower edge of a field and its error message. */
+const CARET_BOTTOM_MARGIN = sizes.button;
+
+/** The height of the footer that sits on the keyboard. */
+export const StickyFooterHeightContext = createContext(0);
 
 /** The scrolling body of a screen, at a readable width. It keeps the focused field above the keyboard. */
 export function ScrollContent({
   ref,
   children,
 }: PropsWithChildren<{ ref?: Ref<KeyboardAwareScrollViewRef> }>): ReactNode {
+  const stickyFooterHeight = use(StickyFooterHeightContext);
+
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={CARET_TO_KEYBOARD_DISTANCE}
+      bottomOffset={stickyFooterHeight + CARET_BOTTOM_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >

@@ -42,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(segment.value)}
             style={({ pressed }) => [styles.segment, pressed && { opacity: opacity.pressed }]}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: palette.surface }]}>
+            <View style={[styles.thumb, isSelected && { backgroundColor: palette.segmentThumb }]}>
               {segment.icon && <Icon icon={segment.icon} color={color} size={sizes.smallIcon + 2} />}
               <AppText
                 variant="section"

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/tokens';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useFormFactor } from '@/hooks/useFormFactor';
 
 import { AppText } from './AppText';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
+import { StickyFooterHeightContext } from './ScrollContent';
 
 type StackScreenProps = PropsWithChildren<{
   title: string;
@@ -20,7 +22,7 @@ type StackScreenProps = PropsWithChildren<{
   dismissal: 'close' | 'back';
   /** Controls at the end of the header. */
   actions?: ReactNode;
-  /** Buttons at the bottom. They stay above the keyboard. */
+  /** Buttons at the bottom. They stay above the keyboard, except in a short window, where they would cover the field. */
   footer?: ReactNode;
 }>;
 
@@ -30,6 +32,8 @@ export function StackScreen({ title, dismissal, actions, footer, children }: Sta
   const insets = useSafeAreaInsets();
   const palette = usePalette();
   const { t } = useLocale();
+  const isFooterSticky = !useFormFactor().isShortWindow;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: palette.background }]}>
@@ -39,14 +43,27 @@ export function StackScreen({ title, dismissal, actions, footer, children }: Sta
           label={t(`common.${dismissal}`)}
           onPress={() => navigation.goBack()}
         />
-        <AppText role="heading" variant="button" numberOfLines={1} style={styles.fill}>
+        <AppText
+          role="heading"
+          variant="button"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.fill}
+        >
           {title}
         </AppText>
         {actions}
       </View>
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.fill}>
+        <StickyFooterHeightContext value={isFooterSticky ? footerHeight : 0}>{children}</StickyFooterHeightContext>
+      </View>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor: palette.background }}>
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={{ backgroundColor: palette.background }}
+        >
           <Footer>{footer}</Footer>
         </KeyboardStickyView>
       )}

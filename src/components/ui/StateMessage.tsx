@@ -6,8 +6,10 @@ import { type Tone, toneColors } from '@/constants/palettes';
 import { radius, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFormFactor } from '@/hooks/useFormFactor';
 
 import { AppText } from './AppText';
+import { ButtonRow } from './ButtonRow';
 import { Footer } from './Footer';
 import { Icon } from './Icon';
 import { readableColumn } from './readableColumn';
@@ -21,7 +23,7 @@ type StateMessageProps = PropsWithChildren<{
   tone?: Tone;
   title: string;
   message?: string;
-  /** `compact` fits a pane or a sheet. */
+  /** `compact` fits a pane or a sheet. A short window always uses it. */
   size?: 'regular' | 'compact';
   /** Buttons at the bottom that offer the next step. */
   actions?: ReactNode;
@@ -33,46 +35,56 @@ export function StateMessage({
   tone = 'accent',
   title,
   message,
-  size = 'regular',
+  size: preferredSize = 'regular',
   actions,
   children,
 }: StateMessageProps): ReactNode {
   const palette = usePalette();
+  const { isShortWindow, isLandscape } = useFormFactor();
+  const size = isShortWindow ? 'compact' : preferredSize;
   const { foreground, background } = toneColors[tone];
   const diameter = CIRCLE_SIZES[size];
+  const hasButtonRow = isShortWindow && isLandscape && preferredSize === 'regular';
+  const footer = actions && <Footer>{hasButtonRow ? <ButtonRow isReversed>{actions}</ButtonRow> : actions}</Footer>;
+  // A fixed column of buttons would leave a short window no room for the message.
+  const isFooterFixed = !isShortWindow || hasButtonRow;
   useAnnouncement(title);
 
   return (
     <View style={styles.container}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[readableColumn, styles.content]}>
-        <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor: palette[background] }]}>
-          {icon === 'spinner' ? (
-            <Spinner color={foreground} size={size === 'regular' ? 'large' : 'small'} />
-          ) : (
-            <Icon icon={icon} color={foreground} size={ICON_SIZES[size]} />
-          )}
-        </View>
-        <AppText
-          role="heading"
-          variant={size === 'regular' ? 'heading' : 'button'}
-          style={[styles.text, size === 'regular' && styles.regularTitle]}
-        >
-          {title}
-        </AppText>
-        {Boolean(message) && (
-          <AppText color="textMuted" style={styles.text}>
-            {message}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+        <View style={[readableColumn, styles.content]}>
+          <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor: palette[background] }]}>
+            {icon === 'spinner' ? (
+              <Spinner color={foreground} size={size === 'regular' ? 'large' : 'small'} />
+            ) : (
+              <Icon icon={icon} color={foreground} size={ICON_SIZES[size]} />
+            )}
+          </View>
+          <AppText
+            role="heading"
+            variant={size === 'regular' ? 'heading' : 'button'}
+            style={[styles.text, size === 'regular' && styles.regularTitle]}
+          >
+            {title}
           </AppText>
-        )}
-        {children && <View style={styles.details}>{children}</View>}
+          {Boolean(message) && (
+            <AppText color="textMuted" style={styles.text}>
+              {message}
+            </AppText>
+          )}
+          {children && <View style={styles.details}>{children}</View>}
+        </View>
+        {!isFooterFixed && footer}
       </ScrollView>
-      {actions && <Footer>{actions}</Footer>}
+      {isFooterFixed && footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
   circle: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   text: { textAlign: 'center', paddingHorizontal: spacing.lg },

@@ -2,12 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/tokens';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/constants/tokens';
 import { useFormFactor } from '@/hooks/useFormFactor';
 
 import { AppText } from './AppText';
-
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 type TabScreenProps = PropsWithChildren<{
   title: string;
@@ -28,7 +26,7 @@ export function TabScreen({ title, titleAccessory, actions, children }: TabScree
           role="heading"
           variant="title"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.title}
         >
           {title}

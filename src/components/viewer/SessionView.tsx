@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -15,12 +15,12 @@ type SessionViewProps = PropsWithChildren<{
   viewer: ViewerModel;
   screen: ScreenDescription;
   profileId: string;
-  /** For a pane, or a phone in landscape. */
-  isCompact: boolean;
+  /** For a pane. */
+  isCompact?: boolean;
 }>;
 
 /** A web view with every state of its session. `children` float above it. */
-export function SessionView({ viewer, screen, profileId, isCompact, children }: SessionViewProps): ReactNode {
+export function SessionView({ viewer, screen, profileId, isCompact = false, children }: SessionViewProps): ReactNode {
   const { session, state, display } = viewer;
   const { attachDriver, pageScript } = session;
   const { WebView } = useServices();
@@ -30,7 +30,9 @@ export function SessionView({ viewer, screen, profileId, isCompact, children }: 
 
   return (
     <View style={styles.fill}>
-      <SessionBanner viewer={viewer} otherHost={screen.otherHost} />
+      <ScrollView bounces={false} style={styles.banner}>
+        <SessionBanner viewer={viewer} otherHost={screen.otherHost} />
+      </ScrollView>
       <View style={styles.fill}>
         <View
           testID="web-content"
@@ -65,5 +67,7 @@ export function SessionView({ viewer, screen, profileId, isCompact, children }: 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // With a very large font, a login notice would otherwise leave no room for the form.
+  banner: { flexGrow: 0, maxHeight: '50%' },
   untouchable: { pointerEvents: 'none' },
 });

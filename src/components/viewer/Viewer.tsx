@@ -55,7 +55,7 @@ export function Viewer({ system, request }: { system: System; request: ViewerPar
         {!areBarsHidden && (
           <ViewerHeader viewer={viewer} screen={screen} actions={isLandscape ? actions : []} onShowMenu={showMenu} />
         )}
-        <SessionView viewer={viewer} profileId={system.profileId} screen={screen} isCompact={isLandscape}>
+        <SessionView viewer={viewer} profileId={system.profileId} screen={screen}>
           {areBarsHidden && (
             <ShowBarsButton
               title={joinDetails(screen.title, screen.otherHost ?? system.name)}

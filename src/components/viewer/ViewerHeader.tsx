@@ -10,7 +10,7 @@ import type { SheetAction } from '@/components/ui/ActionList';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { sizes, spacing } from '@/constants/tokens';
+import { MAX_HEADER_FONT_SCALE, sizes, spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
 import type { ViewerModel } from '@/hooks/viewer/useViewerSession';
 import type { ScreenDescription } from '@/scada/viewer/describeScreen';
@@ -38,14 +38,20 @@ export function ViewerHeader({ viewer: { system, state }, screen, actions, onSho
     <View style={styles.header}>
       <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />
       <View style={styles.texts}>
-        <AppText role="heading" variant="button" numberOfLines={1}>
+        <AppText role="heading" variant="button" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {screen.title}
         </AppText>
         <View style={styles.details}>
           {!screen.otherHost && (
             <Icon icon={isEncrypted ? Lock : LockOpen} color="textMuted" size={sizes.smallIcon - 3} />
           )}
-          <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.texts}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.texts}
+          >
             {screen.otherHost ?? joinDetails(...details)}
           </AppText>
         </View>

@@ -1,12 +1,8 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
-import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+import { BackHandler } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-function dismissKeyboard(): void {
-  // The first call blurs a TextInput, also with a hardware keyboard. The second closes the keyboard of a web view.
-  Keyboard.dismiss();
-  void KeyboardController.dismiss();
-}
+import { dismissKeyboard } from '@/components/ui/dismissKeyboard';
 
 /** Keeps the keyboard and Android's back button from reaching the screens below the calling component. */
 export function useInputBlocking(): void {
