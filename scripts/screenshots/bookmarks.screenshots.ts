@@ -21,10 +21,22 @@ test('Bookmark Editor', { tag: '@main' }, async ({ page, preview, t, captureScre
   await preview.pressControl(t('bookmarks.editor.group'));
   await captureScreenshot('bookmarks-group-picker');
   await preview.pressControl('KPIs');
+  await preview.pressControl(t('common.close'));
+  await captureScreenshot('bookmarks-discard');
+  await preview.pressControl(t('common.discard.cancel'));
 
   await preview.fillField(t('bookmarks.editor.title'), '');
   await preview.fillField(t('bookmarks.editor.path'), 'scada/boiler');
   await preview.fillField(t('bookmarks.editor.lat'), '148,137');
   await preview.pressControl(t('common.save'));
   await captureScreenshot('bookmarks-field-errors');
+
+  await preview.fillField(t('bookmarks.editor.title'), 'Kessel Süd');
+  await preview.fillField(t('bookmarks.editor.path'), 'screens/boiler');
+  await preview.fillField(t('bookmarks.editor.lat'), '');
+  await page.evaluate(() => {
+    fakes.storage.isWriteFailing = true;
+  });
+  await preview.pressControl(t('common.save'));
+  await captureScreenshot('bookmarks-save-failed');
 });

@@ -60,7 +60,7 @@ test('viewer errors', async ({ preview, t, captureScreenshot }) => {
   }
 });
 
-test('viewer form login', async ({ preview, page, t, captureScreenshot }) => {
+test('viewer form login', { tag: '@main' }, async ({ preview, page, t, captureScreenshot }) => {
   await preview.openApp(() => ({ systems: [createSystem({ autoLogin: false, requiresBiometrics: true })] }));
   await page.evaluate(() => {
     fakes.secureStore.protectedEntries.setString('password.plant-a', 'outdated');
@@ -81,7 +81,7 @@ test('viewer form login', async ({ preview, page, t, captureScreenshot }) => {
   await captureScreenshot('viewer-login-failed');
 });
 
-test('viewer HTTP login', async ({ preview, t, captureScreenshot }) => {
+test('viewer HTTP login', { tag: '@main' }, async ({ preview, t, captureScreenshot }) => {
   await preview.openApp(() => ({ systems: [createSystem({ virtualFolder: 'basic', username: 'operator2' })] }));
   await preview.pressControl('Boiler 2');
   await preview.waitForText(t('viewer.errors.http_login_rejected.title'));
