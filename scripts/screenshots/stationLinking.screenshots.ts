@@ -3,7 +3,7 @@ import { test } from './screenshotTest';
 
 test.beforeEach(async ({ preview, t }) => {
   await preview.openApp();
-  await preview.pressControl(t('stations.title'));
+  await preview.pressControl(t('tabs.stations'));
   await preview.pressControl(t('stations.linkStation'));
 });
 

@@ -4,7 +4,7 @@ const NAMES = { stationName: 'Boiler house', accountName: 'operator1' };
 
 test.beforeEach(async ({ preview, t }) => {
   await preview.openApp();
-  await preview.pressControl(t('stations.title'));
+  await preview.pressControl(t('tabs.stations'));
 });
 
 test('station login', { tag: '@main' }, async ({ page, preview, t, captureScreenshot }) => {

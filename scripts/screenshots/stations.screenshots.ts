@@ -4,7 +4,7 @@ import { test } from './screenshotTest';
 
 test('stations', { tag: '@main' }, async ({ preview, t, captureScreenshot }) => {
   await preview.openApp();
-  await preview.pressControl(t('stations.title'));
+  await preview.pressControl(t('tabs.stations'));
   await captureScreenshot('stations-nearby');
   await preview.pressControl('Pump hall');
   await captureScreenshot('stations-revoked-details');
@@ -23,7 +23,7 @@ test('station problems', async ({ page, preview, t, captureScreenshot }) => {
       keyRef: null,
     }),
   }));
-  await preview.pressControl(t('stations.title'));
+  await preview.pressControl(t('tabs.stations'));
   await captureScreenshot('stations-link-failed');
   await preview.pressControl('Control room');
   await captureScreenshot('stations-details');
@@ -51,7 +51,7 @@ test('station problems', async ({ page, preview, t, captureScreenshot }) => {
 
 test('no links', async ({ preview, t, captureScreenshot }) => {
   await preview.openFreshInstall();
-  await preview.pressControl(t('stations.title'));
+  await preview.pressControl(t('tabs.stations'));
   await captureScreenshot('stations-no-links');
   await preview.pressControl(t('stations.linkStation'));
   await captureScreenshot('linking-no-system');

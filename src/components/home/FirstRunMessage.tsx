@@ -18,11 +18,7 @@ export function FirstRunMessage(): ReactNode {
       message={t('home.noSystem.message')}
       actions={
         <>
-          <Button
-            icon={Plus}
-            label={t('home.noSystem.addSystem')}
-            onPress={() => navigation.navigate('SystemEditor', {})}
-          />
+          <Button icon={Plus} label={t('systems.add')} onPress={() => navigation.navigate('SystemEditor', {})} />
           <Button
             variant="plain"
             label={t('home.noSystem.importSetup')}

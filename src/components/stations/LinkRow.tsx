@@ -11,7 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Tile } from '@/components/ui/Tile';
-import { sizes, spacing } from '@/constants/tokens';
+import { spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 import { useSystemName } from '@/hooks/systems/useSystemName';
@@ -49,7 +49,7 @@ export function LinkRow({ link, signalStrength, isOutOfRange, onPress }: LinkRow
         {link.state === 'failed' && <Badge tone="warning" icon={TriangleAlert} label={t('stations.states.failed')} />}
       </View>
       {signalStrength && <SignalIndicator signalStrength={signalStrength} />}
-      <Icon icon={Ellipsis} color="textMuted" size={sizes.mediumIcon} />
+      <Icon icon={Ellipsis} color="textMuted" />
     </Pressable>
   );
 }

@@ -50,7 +50,7 @@ export function usePinEditor(layoutId: string): PinEditor {
     const shouldAddBookmark = await showConfirmation({
       title: t('layouts.editor.allPinned.title'),
       message: t('layouts.editor.allPinned.message'),
-      confirmLabel: t('layouts.editor.addBookmark'),
+      confirmLabel: t('home.addBookmark'),
     });
     if (shouldAddBookmark) navigation.navigate('BookmarkEditor', {});
   }

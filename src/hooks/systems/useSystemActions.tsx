@@ -57,7 +57,7 @@ export function useSystemActions(onTest: (system: System) => void): (system: Sys
         { label: t('systems.actions.test'), icon: Activity, onPress: () => onTest(system) },
         { label: t('common.edit'), icon: Pencil, onPress: () => navigation.navigate('SystemEditor', { systemId }) },
         {
-          label: t('systems.actions.addBookmark'),
+          label: t('home.addBookmark'),
           icon: BookmarkPlus,
           onPress: () => navigation.navigate('BookmarkEditor', { draft: { systemId } }),
         },

@@ -33,7 +33,7 @@ export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
 
   if (!hasSystems) {
     return (
-      <TabScreen title={t('home.appName')}>
+      <TabScreen title={t('app.name')}>
         <FirstRunMessage />
       </TabScreen>
     );

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 
@@ -25,7 +26,8 @@ export function LabelsScreen({ navigation, route }: StackRouteProps<'Labels'>): 
           message={t('labels.empty.message')}
           actions={
             <Button
-              label={t(hasSystems ? 'systems.actions.addBookmark' : 'systems.add')}
+              label={t(hasSystems ? 'home.addBookmark' : 'systems.add')}
+              icon={Plus}
               onPress={() => navigation.navigate(hasSystems ? 'BookmarkEditor' : 'SystemEditor', {})}
             />
           }

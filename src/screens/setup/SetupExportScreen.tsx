@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
@@ -22,7 +23,9 @@ export function SetupExportScreen({ navigation }: StackRouteProps<'SetupExport'>
           icon={Share}
           title={t('setup.export.empty.title')}
           message={t('setup.export.empty.message')}
-          actions={<Button label={t('systems.add')} onPress={() => navigation.navigate('SystemEditor', {})} />}
+          actions={
+            <Button label={t('systems.add')} icon={Plus} onPress={() => navigation.navigate('SystemEditor', {})} />
+          }
         />
       )}
     </StackScreen>

@@ -51,7 +51,7 @@ export function StationsScreen({ navigation }: TabRouteProps<'Stations'>): React
 
   if (links.length === 0) {
     return (
-      <TabScreen title={t('stations.title')}>
+      <TabScreen title={t('tabs.stations')}>
         <StateMessage
           icon={biometricIcon}
           title={t('stations.empty.title')}
@@ -74,7 +74,7 @@ export function StationsScreen({ navigation }: TabRouteProps<'Stations'>): React
   );
 
   return (
-    <TabScreen title={t('stations.title')} actions={headerActions}>
+    <TabScreen title={t('tabs.stations')} actions={headerActions}>
       <ScrollView {...touchProps} contentContainerStyle={styles.content}>
         {!isOnline && <StationOfflineBanner shape="card" />}
         {notice && (

@@ -77,7 +77,7 @@ test('a tap offers a new bookmark when every bookmark is pinned', async () => {
 
   await tapCanvas();
 
-  expect(screen.getByRole('button', { name: 'Add a bookmark' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add bookmark' })).toBeOnTheScreen();
 });
 
 test('discarding the changes stores no pin', async () => {

@@ -15,7 +15,7 @@ async function openEditorFromViewer() {
 test('explains why the password is needed again', async () => {
   await openEditorFromViewer();
 
-  expect(screen.getByText(/The stored password can no longer be read/)).toBeOnTheScreen();
+  expect(screen.getByText(/The saved password can no longer be read/)).toBeOnTheScreen();
 });
 
 test('focuses the password field', async () => {

@@ -41,13 +41,13 @@ test('the age of a status advances while the list is visible', async () => {
 test('marks an auto-login system that has no password', async () => {
   await openSystemsList({ secretRef: null });
 
-  expect(screen.getByText('No login stored')).toBeOnTheScreen();
+  expect(screen.getByText('No login saved')).toBeOnTheScreen();
 });
 
 test('does not mark a system without auto-login', async () => {
   await openSystemsList({ secretRef: null, autoLogin: false });
 
-  expect(screen.queryByText('No login stored')).toBeNull();
+  expect(screen.queryByText('No login saved')).toBeNull();
 });
 
 test('a press on a system opens its editor', async () => {
@@ -92,7 +92,7 @@ test('an anonymous success leaves a rejected login marked and says why', async (
   await pressSystemAction('Test connection');
 
   expect(screen.getByText('Login failed')).toBeOnTheScreen();
-  expect(screen.getByText(/refused the stored login earlier/)).toBeOnTheScreen();
+  expect(screen.getByText(/refused the saved login earlier/)).toBeOnTheScreen();
 });
 
 test('a Basic challenge prompts once for a protected password', async () => {

@@ -25,7 +25,7 @@ export function SystemStep({ systems, onSelect, onAddSystem }: SystemStepProps):
         icon={Server}
         title={t('linking.noSystem.title')}
         message={t('linking.noSystem.message')}
-        actions={<Button label={t('linking.noSystem.action')} icon={Plus} onPress={onAddSystem} />}
+        actions={<Button label={t('systems.add')} icon={Plus} onPress={onAddSystem} />}
       />
     );
   }
