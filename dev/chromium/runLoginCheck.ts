@@ -10,8 +10,10 @@ import type { System } from '@/store/schemas/system';
 
 import { type ChromiumViewer, createChromiumInstallation } from './chromiumViewer';
 
-/** Longer than the Viewer waits before it trusts an outcome, so that a late login form is seen too. */
-const STABLE_DURATION_MS = INCOMPLETE_PAGE_DELAY_MS + 1000;
+/** Long enough to see a login form that is rendered late. */
+const STABLE_DURATION_MS = 4000;
+/** Longer than the Viewer waits before it trusts an outcome. */
+const UNCONFIRMED_DURATION_MS = INCOMPLETE_PAGE_DELAY_MS + 1000;
 const POLL_INTERVAL_MS = 20;
 const CHECK_TIMEOUT_MS = 60_000;
 
@@ -34,7 +36,7 @@ function getProgressKey(viewer: ChromiumViewer): string {
 }
 
 /** Resolves to the time of the last change, once the display and the URL have stopped changing. */
-async function waitUntilStable(viewer: ChromiumViewer): Promise<number> {
+async function waitUntilStable(viewer: ChromiumViewer, getSystem: () => System): Promise<number> {
   const deadline = Date.now() + CHECK_TIMEOUT_MS;
   let changeTime = Date.now();
   let progressKey = getProgressKey(viewer);
@@ -42,12 +44,13 @@ async function waitUntilStable(viewer: ChromiumViewer): Promise<number> {
     if (getProgressKey(viewer) !== progressKey) changeTime = Date.now();
     progressKey = getProgressKey(viewer);
   });
-  while (
-    Date.now() < deadline &&
-    (viewer.getDisplay().type === 'progress' || Date.now() - changeTime < STABLE_DURATION_MS)
-  ) {
-    await waitForTimeout(POLL_INTERVAL_MS);
+
+  function isStable(): boolean {
+    const requiredMs = getSystem().loginState === 'submitted' ? UNCONFIRMED_DURATION_MS : STABLE_DURATION_MS;
+    return viewer.getDisplay().type !== 'progress' && Date.now() - changeTime >= requiredMs;
   }
+
+  while (!isStable() && Date.now() < deadline) await waitForTimeout(POLL_INTERVAL_MS);
   unsubscribe();
   return changeTime;
 }
@@ -77,7 +80,7 @@ export async function runLoginCheck(
 
   const startTime = Date.now();
   viewer.openPath(url.pathname + url.search + url.hash);
-  const endTime = await waitUntilStable(viewer);
+  const endTime = await waitUntilStable(viewer, installation.getSystem);
 
   const display = viewer.getDisplay();
   const submissionCount = viewer.getSubmissionCount();

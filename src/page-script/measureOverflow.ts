@@ -12,13 +12,12 @@ function hasWiderDescendant(element: Element): boolean {
 }
 
 function getContainerOverflow(element: Element, minWidth: number, isDesktopPage: boolean): number {
-  const { clientWidth } = element;
-  if (clientWidth < minWidth) return 0;
+  if (element.childElementCount === 0) return 0;
 
-  const { scrollWidth, clientHeight } = element;
-  if (scrollWidth <= clientWidth || scrollWidth > MAX_CONTENT_WIDTH) return 0;
+  const { clientWidth, scrollWidth } = element;
+  if (clientWidth < minWidth || scrollWidth <= clientWidth || scrollWidth > MAX_CONTENT_WIDTH) return 0;
   if (element === element.ownerDocument.scrollingElement) return scrollWidth - clientWidth;
-  if (clientHeight < MIN_CONTAINER_HEIGHT) return 0;
+  if (element.clientHeight < MIN_CONTAINER_HEIGHT) return 0;
 
   const { overflowX, visibility } = getComputedStyle(element);
   if (overflowX === 'visible' || visibility !== 'visible') return 0;

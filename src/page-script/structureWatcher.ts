@@ -3,6 +3,7 @@ import { createViewportFitter } from './viewportFitter';
 
 const MIN_SCAN_INTERVAL_MS = 100;
 const MAX_SCAN_INTERVAL_MS = 10_000;
+const BACKOFF_FACTOR = 4;
 
 type StructureWatcher = {
   getSearchRoots: () => SearchRoot[];
@@ -18,7 +19,7 @@ function countElements(roots: SearchRoot[]): number {
 
 /**
  * Runs the work that visits every element: finding frames and shadow roots, and fitting the viewport.
- * The interval between scans doubles while the number of elements stays the same.
+ * The interval between scans grows while the number of elements stays the same.
  */
 export function createStructureWatcher(onDocumentFound: (pageDocument: Document) => void): StructureWatcher {
   const fitter = createViewportFitter();
@@ -35,7 +36,7 @@ export function createStructureWatcher(onDocumentFound: (pageDocument: Document)
   function detectChanges(): void {
     const currentElementCount = countElements(roots);
     if (url !== location.href) fitter.resetWidth();
-    if (url !== location.href || elementCount !== currentElementCount || fitter.isOutdated()) requestScan();
+    if (url !== location.href || elementCount !== currentElementCount || fitter.hasPageTag()) requestScan();
     url = location.href;
     elementCount = currentElementCount;
   }
@@ -54,7 +55,7 @@ export function createStructureWatcher(onDocumentFound: (pageDocument: Document)
       scanTime = Date.now();
       scanIntervalMs = hasViewportChanged
         ? 0
-        : Math.min(Math.max(2 * scanIntervalMs, MIN_SCAN_INTERVAL_MS), MAX_SCAN_INTERVAL_MS);
+        : Math.min(Math.max(BACKOFF_FACTOR * scanIntervalMs, MIN_SCAN_INTERVAL_MS), MAX_SCAN_INTERVAL_MS);
       return hasViewportChanged;
     },
   };

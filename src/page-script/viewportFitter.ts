@@ -8,8 +8,8 @@ const ROUNDING_TOLERANCE_PX = 1;
 const RELATIVE_TOLERANCE = 0.03;
 
 type ViewportFitter = {
-  /** Whether the web view was resized, or the page replaced the viewport tag, since the last `fitContent`. */
-  isOutdated: () => boolean;
+  /** Whether the page has set a viewport tag since the last `fitContent`. Unlike `fitContent`, it forces no layout. */
+  hasPageTag: () => boolean;
   /** Widens the viewport by the current overflow. Returns true if it changed, so the caller measures again. */
   fitContent: (roots: SearchRoot[]) => boolean;
   /** Has the next `fitContent` start again from the narrowest width. */
@@ -94,7 +94,7 @@ export function createViewportFitter(): ViewportFitter {
   }
 
   return {
-    isOutdated,
+    hasPageTag: () => findPageTag() !== undefined,
     resetWidth: () => {
       isResetPending = true;
     },
