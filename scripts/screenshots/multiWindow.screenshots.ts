@@ -67,3 +67,22 @@ test('multi-window logins', { tag: '@tablet' }, async ({ preview, t, captureScre
   await preview.waitForText(t('viewer.notices.rejected.message', { username: 'operator2' }));
   await captureScreenshot('multi-window-logins');
 });
+
+test('multi-window before a page loads', { tag: '@tablet' }, async ({ preview, page, t, captureScreenshot }) => {
+  await preview.openApp(() =>
+    createPaneData([
+      { system: { requiresBiometrics: true } },
+      { bookmark: { path: 'status/404' } },
+      { system: { host: 'packaging.local' } },
+      { system: { secretRef: null } },
+    ]),
+  );
+  await preview.getControl(t('tabs.multiWindow')).waitFor();
+  await page.evaluate(() => {
+    fakes.secureStore.protectedEntries.setString('password.plant-a', 'outdated');
+    fakes.biometrics.promptResult = 'pending';
+  });
+  await preview.pressControl(t('tabs.multiWindow'));
+  await preview.waitForText(t('viewer.errors.not_found.title'));
+  await captureScreenshot('multi-window-before-load');
+});

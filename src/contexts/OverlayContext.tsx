@@ -7,7 +7,7 @@ import { OverlayFrame, type OverlayPresentation } from '@/components/ui/OverlayF
 import { useIsAppLocked } from './AppLockContext';
 import { useRequiredContext } from './useRequiredContext';
 
-export type OverlayOptions = {
+type OverlayOptions = {
   presentation: OverlayPresentation;
   title: string;
   subtitle?: string;

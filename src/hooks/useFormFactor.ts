@@ -9,6 +9,8 @@ type FormFactor = {
   /** A phone in landscape is not a tablet. */
   isTablet: boolean;
   isLandscape: boolean;
+  /** A tablet, or a phone in landscape. */
+  isWideWindow: boolean;
   /** Few lines of text fit: a phone in landscape, or with a very large font. */
   isShortWindow: boolean;
   /** Number of columns for a list on a tab screen. */
@@ -23,6 +25,7 @@ export function useFormFactor(): FormFactor {
   return {
     isTablet,
     isLandscape: width > height,
+    isWideWindow: width >= sizes.tabletBreakpoint,
     isShortWindow: height / fontScale <= SHORT_WINDOW_MAX_HEIGHT,
     columnCount: isTablet ? tabletColumnCount : 1,
   };

@@ -16,11 +16,11 @@ import { useFormFactor } from '@/hooks/useFormFactor';
 
 const RAIL_WIDTH = 96;
 
-/** A bottom bar on a phone and a side rail on a tablet. */
+/** A side rail in a wide window, and otherwise a bottom bar. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useLocale();
   const palette = usePalette();
-  const { isTablet } = useFormFactor();
+  const { isTablet, isWideWindow } = useFormFactor();
   const { biometricIcon } = useBiometricKind();
   const focusedRouteName = state.routes[state.index]?.name;
   if (focusedRouteName === 'Viewer') return null;
@@ -46,19 +46,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       />
     ));
 
-  if (!isTablet) return <BottomBar role="tablist">{buttons}</BottomBar>;
+  if (!isWideWindow) return <BottomBar role="tablist">{buttons}</BottomBar>;
   const railInsets = {
     width: insets.left + RAIL_WIDTH,
     paddingLeft: insets.left + spacing.sm,
-    paddingTop: insets.top + sizes.row + spacing.sm,
+    paddingTop: insets.top + (isTablet ? sizes.row : 0) + spacing.sm,
+    paddingBottom: insets.bottom,
   };
   return (
-    <View role="tablist" style={[styles.rail, railInsets, { backgroundColor: palette.background }]}>
+    <View role="tablist" style={[isTablet && styles.tabletRail, railInsets, { backgroundColor: palette.background }]}>
       {buttons}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rail: { gap: spacing.md },
+  tabletRail: { gap: spacing.md },
 });

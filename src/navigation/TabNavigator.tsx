@@ -20,12 +20,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
  * and iOS destroys its native views.
  */
 export function TabNavigator(): ReactNode {
-  const { isTablet } = useFormFactor();
+  const { isTablet, isWideWindow } = useFormFactor();
 
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: isWideWindow ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -22,7 +22,7 @@ test('deleting a system leaves no bookmark, code, link or secret', async () => {
   const { getStoredData, services } = await openSystemsList({}, data);
 
   await pressSystemAction('Delete');
-  await pressControl('Delete system');
+  await pressControl('Delete');
 
   expect(getStoredData()).toMatchObject({ systems: [], bookmarks: [], codes: [], deviceLinks: [] });
   expect(services.secureStore.plainEntries.getAllKeys()).toEqual([]);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   type Axis,
@@ -17,10 +17,13 @@ import type { BookmarkForm } from '@/hooks/bookmarks/useBookmarkForm';
 
 // The numeric keypad of iOS has no minus sign.
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+/** The fields wrap into two rows where each would be narrower than this. */
+const MIN_FIELD_WIDTH = 120;
 
 export function PositionFields({ form }: { form: BookmarkForm }): ReactNode {
   const { control, setValue, trigger, setFocus } = form;
   const { t, language } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const texts = useWatch({ control, name: 'position' });
   const { errors } = useFormState({ control });
   const lat = parseCoordinate(texts.lat, 'lat', language);
@@ -51,7 +54,7 @@ export function PositionFields({ form }: { form: BookmarkForm }): ReactNode {
             keyboardType={KEYBOARD_TYPE}
             returnKeyType={axis === 'lat' ? 'next' : 'done'}
             submitBehavior={axis === 'lat' ? 'submit' : 'blurAndSubmit'}
-            style={styles.field}
+            style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
             onChangeText={(text) => handleChangeText(axis, text)}
             onBlur={() => setTexts(splitCoordinatePair(texts))}
             onSubmitEditing={axis === 'lat' ? () => setFocus('position.lng') : undefined}
@@ -67,6 +70,6 @@ export function PositionFields({ form }: { form: BookmarkForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -18,6 +18,7 @@ const MAX_CARD_WIDTH = 220;
 function RecentBookmarkCard({ bookmark }: { bookmark: Bookmark }): ReactNode {
   const { t } = useLocale();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { openBookmark } = useOpenScreen();
   const systemName = useSystemName(bookmark.systemId);
 
@@ -28,6 +29,7 @@ function RecentBookmarkCard({ bookmark }: { bookmark: Bookmark }): ReactNode {
       onPress={() => openBookmark(bookmark)}
       style={({ pressed }) => [
         styles.card,
+        { maxWidth: MAX_CARD_WIDTH * fontScale },
         { backgroundColor: pressed ? palette.fill : palette.surface, borderColor: palette.border },
       ]}
     >
@@ -76,7 +78,6 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm + 2 },
   card: {
     minWidth: MIN_CARD_WIDTH,
-    maxWidth: MAX_CARD_WIDTH,
     minHeight: sizes.row,
     justifyContent: 'center',
     paddingHorizontal: spacing.md + 2,

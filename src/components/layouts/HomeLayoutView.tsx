@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { FloatingToolbar } from '@/components/ui/FloatingToolbar';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useBookmarkPicker } from '@/hooks/bookmarks/useBookmarkPicker';
 import { useSortedBookmarks } from '@/hooks/bookmarks/useSortedBookmarks';
 import { useLayoutPicker } from '@/hooks/layouts/useLayoutPicker';
@@ -47,15 +48,17 @@ type SelectedLayoutProps = { layout: Layout; onSwitch: () => void; onEdit: () =>
 
 function SelectedLayout({ layout, onSwitch, onEdit }: SelectedLayoutProps): ReactNode {
   const { openBookmark } = useOpenScreen();
+  const { files } = useServices();
   const { t } = useLocale();
   const showBookmarkPicker = useBookmarkPicker();
   const handleClusterPress = usePinChooser(openBookmark);
   const allBookmarks = useSortedBookmarks();
   const bookmarks = useMemo(() => getPinnedBookmarks(allBookmarks, layout.id), [allBookmarks, layout.id]);
+  const isPinHintVisible = bookmarks.length === 0 && files.resolveImageUri(layout.imageUri) !== null;
 
   return (
     <>
-      {bookmarks.length === 0 && (
+      {isPinHintVisible && (
         <Banner tone="accent" shape="bar" icon={MapPin} title={t('layouts.noPins.title')}>
           <Button label={t('layouts.noPins.action')} size="compact" onPress={onEdit} />
         </Banner>

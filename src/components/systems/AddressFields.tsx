@@ -10,6 +10,8 @@ import { useLocale } from '@/contexts/LocaleContext';
 import type { SystemForm } from '@/hooks/systems/useSystemForm';
 
 const PORT_TEXT_WIDTH = 56;
+/** The port moves to a second row where the host would be narrower than this. */
+const MIN_HOST_WIDTH = 160;
 
 export function AddressFields({ form }: { form: SystemForm }): ReactNode {
   const { t } = useLocale();
@@ -40,7 +42,7 @@ export function AddressFields({ form }: { form: SystemForm }): ReactNode {
           keyboardType="url"
           onChangeText={form.changeHost}
           onBlur={form.splitHost}
-          style={styles.host}
+          style={[styles.host, { flexBasis: MIN_HOST_WIDTH * fontScale }]}
         />
         <FormTextField
           {...form.getFieldProps('port', 'virtualFolder')}
@@ -63,6 +65,6 @@ export function AddressFields({ form }: { form: SystemForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  host: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  host: { flexGrow: 1, flexShrink: 1 },
 });

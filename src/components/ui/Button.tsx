@@ -11,7 +11,7 @@ import { ButtonRowContext } from './ButtonRow';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'warning' | 'danger' | 'dangerSecondary';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'warning' | 'danger' | 'dangerSecondary';
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: 'onAccent', background: 'accent' },
@@ -79,6 +79,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

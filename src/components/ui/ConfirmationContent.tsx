@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
 import { useLocale } from '@/contexts/LocaleContext';
+import { useFormFactor } from '@/hooks/useFormFactor';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 
 export type ConfirmationOptions = {
   message: string;
@@ -22,20 +24,29 @@ type ConfirmationContentProps = ConfirmationOptions & { onConfirm: () => void; o
 export function ConfirmationContent(props: ConfirmationContentProps): ReactNode {
   const { message, details, confirmLabel, cancelLabel, isDestructive, onConfirm, onClose } = props;
   const { t } = useLocale();
+  const { isShortWindow, isLandscape } = useFormFactor();
 
   function handleConfirm(): void {
     onConfirm();
     onClose();
   }
 
+  const buttons = (
+    <>
+      <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={handleConfirm} />
+      {cancelLabel !== null && <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onClose} />}
+    </>
+  );
+
   return (
     <>
       <AppText color="textMuted">{message}</AppText>
       {details}
-      <View style={styles.buttons}>
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={handleConfirm} />
-        {cancelLabel !== null && <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onClose} />}
-      </View>
+      {isShortWindow && isLandscape ? (
+        <ButtonRow isReversed>{buttons}</ButtonRow>
+      ) : (
+        <View style={styles.buttons}>{buttons}</View>
+      )}
     </>
   );
 }

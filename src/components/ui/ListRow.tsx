@@ -10,7 +10,6 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const MAX_TITLE_LINE_COUNT = 3;
-const MAX_FONT_SCALE_WITH_LEADING = 1.5;
 
 export type ListRowProps = {
   title: string;
@@ -20,7 +19,6 @@ export type ListRowProps = {
   subtitleVariant?: 'caption' | 'monoCaption';
   /** By default the subtitle wraps without a limit. */
   subtitleLineCount?: number;
-  /** Decorative. It is omitted with a very large font, where words would otherwise be split. */
   leading?: ReactNode;
   /** Content at the end of the pressable area, such as a badge. */
   trailing?: ReactNode;
@@ -41,7 +39,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 
   const content = (
     <>
-      {fontScale <= MAX_FONT_SCALE_WITH_LEADING && props.leading}
+      {props.leading}
       <View style={styles.texts}>
         <AppText
           variant={props.titleVariant ?? 'rowTitle'}

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { OverlayHeader } from './OverlayHeader';
 import { readableColumn } from './readableColumn';
 
+/** At the default font size. */
 const MAX_DIALOG_WIDTH = 420;
 
 /**
@@ -40,6 +41,7 @@ export function OverlayFrame({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { isTablet } = useFormFactor();
+  const { fontScale } = useWindowDimensions();
   const isDialog = presentation === 'dialog';
   const isCentered = isDialog || isTablet;
   const header = <OverlayHeader title={title} subtitle={subtitle} isDialog={isDialog} onClose={onClose} />;
@@ -72,7 +74,7 @@ export function OverlayFrame({
               readableColumn,
               styles.panel,
               { backgroundColor: isDialog ? palette.surface : palette.background, borderColor: palette.border },
-              isDialog && styles.dialog,
+              isDialog && [styles.dialog, { maxWidth: MAX_DIALOG_WIDTH * fontScale }],
               presentation === 'fullSheet' && styles.fill,
               !isCentered && [styles.dockedPanel, { paddingBottom: insets.bottom }],
             ]}
@@ -101,6 +103,6 @@ const styles = StyleSheet.create({
   bottom: { justifyContent: 'flex-end' },
   panel: { flexShrink: 1, borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
   dockedPanel: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  dialog: { maxWidth: MAX_DIALOG_WIDTH, padding: spacing.xs },
+  dialog: { padding: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, sizes, spacing } from '@/constants/tokens';
+import { MAX_HEADER_FONT_SCALE, radius, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useLocale } from '@/contexts/LocaleContext';
 
@@ -25,6 +25,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         aria-label={label}
         kind="identifier"
         placeholder={label}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}

@@ -17,10 +17,10 @@ type TabScreenProps = PropsWithChildren<{
 
 /** The frame of a tab: safe areas and a large title. */
 export function TabScreen({ title, titleAccessory, actions, children }: TabScreenProps): ReactNode {
-  const { isTablet } = useFormFactor();
+  const { isWideWindow } = useFormFactor();
 
   return (
-    <SafeAreaView edges={['top', 'right', isTablet ? 'bottom' : 'left']} style={styles.screen}>
+    <SafeAreaView edges={['top', 'right', isWideWindow ? 'bottom' : 'left']} style={styles.screen}>
       <View style={styles.header}>
         <AppText
           role="heading"

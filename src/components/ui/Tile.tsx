@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, toneColors } from '@/constants/palettes';
 import { radius, sizes } from '@/constants/tokens';
@@ -10,12 +10,17 @@ import { getInitials } from '@/utils/text';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+/** Above this scale the tile is omitted, because the text beside it needs the width. */
+const MAX_FONT_SCALE = 1.5;
+
 type TileProps = { tone?: Tone } & ({ icon: LucideIcon } | { name: string });
 
 /** The square at the start of a row. It shows `icon`, or the initials of `name`. */
 export function Tile(props: TileProps): ReactNode {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { foreground, background } = toneColors[props.tone ?? 'neutral'];
+  if (fontScale > MAX_FONT_SCALE) return null;
 
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: palette[background] }]}>

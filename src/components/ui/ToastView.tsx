@@ -6,7 +6,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getFloatingShadow } from '@/constants/palettes';
-import { ANIMATION_DURATION_MS, radius, spacing } from '@/constants/tokens';
+import { ANIMATION_DURATION_MS, radius, sizes, spacing } from '@/constants/tokens';
 import { usePalette } from '@/contexts/ColorSchemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -26,7 +26,7 @@ export function ToastView({ tone, message }: ToastViewProps): ReactNode {
       entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
       style={[
         styles.toast,
-        { top: insets.top + spacing.sm, backgroundColor: palette.surface, borderColor: palette.border },
+        { top: insets.top + spacing.xs, backgroundColor: palette.surface, borderColor: palette.border },
         { boxShadow: getFloatingShadow(palette) },
       ]}
     >
@@ -40,7 +40,9 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     alignSelf: 'center',
-    maxWidth: '92%',
+    width: '94%',
+    maxWidth: sizes.readableWidth,
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

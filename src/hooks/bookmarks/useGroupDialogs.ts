@@ -57,7 +57,7 @@ export function useGroupDialogs(): GroupDialogs {
     const isConfirmed = await showConfirmation({
       title: t('groups.delete.title', { name }),
       message: t(bookmarkCount > 0 ? 'groups.delete.message' : 'groups.delete.emptyMessage', { count: bookmarkCount }),
-      confirmLabel: t('groups.delete.confirm'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (isConfirmed) await trySave((store) => deleteGroup(store, id));

@@ -32,7 +32,7 @@ export function useSystemActions(onTest: (system: System) => void): (system: Sys
       title: t('systems.delete.title', { name }),
       message: t('systems.delete.message'),
       details: <DependentCounts dependents={dependents} />,
-      confirmLabel: t('systems.delete.confirm'),
+      confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (isConfirmed && (await trySave(() => deleteSystem(store, id)))) {

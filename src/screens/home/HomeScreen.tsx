@@ -26,7 +26,7 @@ const MAX_INLINE_CONTROL_WIDTH = 380;
 
 export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
   const { t } = useLocale();
-  const { isTablet, isLandscape } = useFormFactor();
+  const { isWideWindow } = useFormFactor();
   const hasSystems = useStoreValue((data) => data.systems.length > 0);
   const hasBookmarks = useStoreValue((data) => data.bookmarks.length > 0);
   const [view, setView] = useHomeView();
@@ -39,7 +39,6 @@ export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
     );
   }
 
-  const isWide = isTablet || isLandscape;
   // A floating button would cover the buttons of the empty list, so Scan moves to the header.
   const isEmptyList = view === 'list' && !hasBookmarks;
   const Content = isEmptyList ? NoBookmarksMessage : VIEW_COMPONENTS[view];
@@ -51,7 +50,7 @@ export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
   };
 
   const viewControl = (
-    <View style={isWide ? styles.inlineControl : styles.stackedControl}>
+    <View style={isWideWindow ? styles.inlineControl : styles.stackedControl}>
       <HomeViewControl view={view} onChange={setView} />
     </View>
   );
@@ -65,10 +64,10 @@ export function HomeScreen({ navigation }: TabRouteProps<'Home'>): ReactNode {
   return (
     <TabScreen
       title={t('tabs.home')}
-      titleAccessory={isWide && viewControl}
+      titleAccessory={isWideWindow && viewControl}
       actions={view === 'layout' ? <LayoutHeaderActions /> : bookmarkActions}
     >
-      {!isWide && viewControl}
+      {!isWideWindow && viewControl}
       <Content />
       {!isEmptyList && <FloatingButton {...scanAction} />}
     </TabScreen>

@@ -104,7 +104,7 @@ test('Home lists the bookmarks of a deleted group under Ungrouped', async () => 
 
   await pressControl('Service');
   await pressControl('Delete');
-  await pressControl('Delete group');
+  await pressControl('Delete');
   await pressControl('Back');
 
   expect(screen.getByRole('button', { name: 'Ungrouped, 2 bookmarks' })).toBeOnTheScreen();

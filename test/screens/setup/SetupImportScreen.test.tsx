@@ -41,6 +41,19 @@ test('a link from the exporting app opens the same screen in a fresh app after t
   expect(secondApp.services.site.requestedUrls).toContain('https://plant-a.local:443/scada/screens/boiler');
 });
 
+test('an import that starts above the Viewer leaves no Viewer to go back to', async () => {
+  const { services } = await renderApp({ data: teamData });
+  services.pickers.pickedFile = createPickedFile(services.files, await createSetupText(teamData));
+  await act(async () => services.links.emitUrl(createDeepLink(boiler)));
+  await act(async () => services.links.emitUrl(createDeepLink({ systemId: 'unknown', path: '' })));
+  await pressControl('Import setup file');
+  await pressAndComplete('Choose file');
+
+  await pressControl('Later');
+
+  expect(screen.queryByTestId('web-content', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
 test('the preview saves nothing', async () => {
   const { getStoredData } = await chooseFile(await createSetupText(teamData));
 
