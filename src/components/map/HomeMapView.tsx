@@ -33,7 +33,7 @@ export function HomeMapView(): ReactNode {
   const action =
     bookmarks.length > 0
       ? { label: t('map.empty.chooseBookmark'), onPress: chooseBookmark }
-      : { label: t('home.addBookmark'), onPress: () => navigation.navigate('BookmarkEditor', {}) };
+      : { label: t('bookmarks.editor.newTitle'), onPress: () => navigation.navigate('BookmarkEditor', {}) };
 
   return (
     <EmptyViewMessage icon={MapIcon} title={t('map.empty.title')} message={t('map.empty.message')} action={action} />

@@ -49,7 +49,7 @@ test('an import that starts above the Viewer leaves no Viewer to go back to', as
   await pressControl('Import setup file');
   await pressAndComplete('Choose file');
 
-  await pressControl('Later');
+  await pressControl('Done');
 
   expect(screen.queryByTestId('web-content', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

@@ -50,7 +50,7 @@ test('a lockout is explained', async () => {
 
   await pressControl('Save');
 
-  expect(screen.getByText(/Too many fingerprint attempts/)).toBeOnTheScreen();
+  expect(screen.getByText(/Too many tries with your fingerprint/)).toBeOnTheScreen();
 });
 
 test.each(['Save', 'Test'])('%s asks for the password again if its entry was invalidated', async (buttonLabel) => {
