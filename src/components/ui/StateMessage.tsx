@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, toneColors } from '@/constants/palettes';
 import { radius, spacing } from '@/constants/tokens';
@@ -15,6 +15,7 @@ import { Icon } from './Icon';
 import { readableColumn } from './readableColumn';
 import { Spinner } from './Spinner';
 
+const MIN_REGULAR_WINDOW_HEIGHT = 600;
 const CIRCLE_SIZES = { regular: 104, compact: 64 };
 const ICON_SIZES = { regular: 46, compact: 30 };
 
@@ -23,7 +24,7 @@ type StateMessageProps = PropsWithChildren<{
   tone?: Tone;
   title: string;
   message?: string;
-  /** `compact` fits a pane or a sheet. A short window always uses it. */
+  /** `compact` fits a pane or a sheet. A short window and a small phone always use it. */
   size?: 'regular' | 'compact';
   /** Buttons at the bottom that offer the next step. */
   actions?: ReactNode;
@@ -41,7 +42,8 @@ export function StateMessage({
 }: StateMessageProps): ReactNode {
   const palette = usePalette();
   const { isShortWindow, isLandscape } = useFormFactor();
-  const size = isShortWindow ? 'compact' : preferredSize;
+  const { height } = useWindowDimensions();
+  const size = isShortWindow || height < MIN_REGULAR_WINDOW_HEIGHT ? 'compact' : preferredSize;
   const { foreground, background } = toneColors[tone];
   const diameter = CIRCLE_SIZES[size];
   const hasButtonRow = isShortWindow && isLandscape && preferredSize === 'regular';
