@@ -1,4 +1,4 @@
-import type { Browser, CDPSession, Page } from '@playwright/test';
+import type { Browser, CDPSession, Page, Request } from '@playwright/test';
 
 import type { WebViewDriver, WebViewProps } from '@/services/WebView';
 
@@ -51,13 +51,30 @@ function reportNavigations(page: Page, cdp: CDPSession, mainFrameId: string, del
   page.on('crash', () => delegate.handleEvent({ type: 'process_terminated' }));
 }
 
-/** Serves `loadHtml` documents, reports main-frame errors, and cancels HTTP challenges as a web view does. */
-async function interceptDocuments(
-  cdp: CDPSession,
-  mainFrameId: string,
-  htmlByUrl: Map<string, string>,
-  delegate: Delegate,
-): Promise<void> {
+function reportLoadErrors(page: Page, delegate: Delegate): void {
+  const answeredRequests = new WeakSet<Request>();
+
+  function isMainDocument(request: Request): boolean {
+    return request.isNavigationRequest() && request.frame() === page.mainFrame();
+  }
+
+  page.on('response', (response) => {
+    answeredRequests.add(response.request());
+    if (response.status() < 400 || !isMainDocument(response.request())) return;
+    delegate.handleEvent({ type: 'http_error', url: response.url(), httpStatus: response.status() });
+  });
+  page.on('requestfailed', (request) => {
+    const errorText = request.failure()?.errorText ?? '';
+    // An error response without a body also fails its request.
+    if (!isMainDocument(request) || answeredRequests.has(request) || errorText === 'net::ERR_ABORTED') return;
+    delegate.handleEvent({ type: 'load_error', reason: /ERR_(CERT|SSL)_/.test(errorText) ? 'certificate' : 'network' });
+  });
+}
+
+function createDriver(cdp: CDPSession): WebViewDriver {
+  const htmlByUrl = new Map<string, string>();
+
+  // A web view cancels an HTTP challenge, and then shows the 401 response.
   cdp.on('Fetch.authRequired', ({ requestId }) => {
     cdp
       .send('Fetch.continueWithAuth', { requestId, authChallengeResponse: { response: 'CancelAuth' } })
@@ -72,25 +89,28 @@ async function interceptDocuments(
       .catch(ignoreError);
   });
 
-  let mainRequestId = '';
-  cdp.on('Network.requestWillBeSent', ({ requestId, frameId, type }) => {
-    if (type === 'Document' && frameId === mainFrameId) mainRequestId = requestId;
-  });
-  cdp.on('Network.responseReceived', ({ requestId, response: { url, status } }) => {
-    if (requestId !== mainRequestId) return;
-    mainRequestId = '';
-    if (status >= 400) delegate.handleEvent({ type: 'http_error', url, httpStatus: status });
-  });
-  cdp.on('Network.loadingFailed', ({ requestId, errorText, canceled }) => {
-    if (requestId !== mainRequestId || canceled) return;
-    delegate.handleEvent({ type: 'load_error', reason: /ERR_(CERT|SSL)_/.test(errorText) ? 'certificate' : 'network' });
-  });
+  function navigateTo(url: string): void {
+    const isLocalDocument = htmlByUrl.has(url);
+    // Interception delays a request, which a web view does not, so the XHRs of a screen are left alone.
+    const resourceTypes = isLocalDocument ? (['Document', 'XHR'] as const) : (['Document'] as const);
+    const patterns = resourceTypes.map((resourceType) => ({ resourceType }));
+    Promise.all([
+      cdp.send('Fetch.enable', { handleAuthRequests: true, patterns }),
+      // No service worker answers a native loadHtml. The bypass applies only while the Network domain is enabled.
+      cdp.send(isLocalDocument ? 'Network.enable' : 'Network.disable'),
+      cdp.send('Network.setBypassServiceWorker', { bypass: isLocalDocument }),
+      cdp.send('Page.navigate', { url }),
+    ]).catch(ignoreError);
+  }
 
-  await cdp.send('Network.enable', { maxTotalBufferSize: 0, maxResourceBufferSize: 0 });
-  await cdp.send('Fetch.enable', {
-    handleAuthRequests: true,
-    patterns: [{ resourceType: 'Document' }, { resourceType: 'XHR' }],
-  });
+  return {
+    loadUrl: navigateTo,
+    loadHtml: (html, baseUrl) => {
+      htmlByUrl.set(baseUrl, html);
+      navigateTo(baseUrl);
+    },
+    runScript: (expression) => void cdp.send('Runtime.evaluate', { expression }).catch(ignoreError),
+  };
 }
 
 /** A page with mobile emulation in a browser context of its own, which is an isolated session. */
@@ -103,26 +123,10 @@ export async function openChromiumWebView(
   const page = await context.newPage();
   const cdp = await context.newCDPSession(page);
   const mainFrameId = (await cdp.send('Page.getFrameTree')).frameTree.frame.id;
-  const htmlByUrl = new Map<string, string>();
 
   await cdp.send('Page.enable');
   await installMessageBridge(cdp, pageScript, delegate);
-  await interceptDocuments(cdp, mainFrameId, htmlByUrl, delegate);
   reportNavigations(page, cdp, mainFrameId, delegate);
-
-  function navigateTo(url: string): void {
-    // A native loadHtml sends no request, so no service worker may answer it.
-    cdp.send('Network.setBypassServiceWorker', { bypass: htmlByUrl.has(url) }).catch(ignoreError);
-    cdp.send('Page.navigate', { url }).catch(ignoreError);
-  }
-
-  const driver: WebViewDriver = {
-    loadUrl: navigateTo,
-    loadHtml: (html, baseUrl) => {
-      htmlByUrl.set(baseUrl, html);
-      navigateTo(baseUrl);
-    },
-    runScript: (expression) => void cdp.send('Runtime.evaluate', { expression }).catch(ignoreError),
-  };
-  return { page, driver, stopLoading: () => cdp.send('Page.stopLoading') };
+  reportLoadErrors(page, delegate);
+  return { page, driver: createDriver(cdp), stopLoading: () => cdp.send('Page.stopLoading') };
 }

@@ -2,6 +2,8 @@ import { findSearchRoots, getDocuments, type SearchRoot } from './dom';
 import { createViewportFitter } from './viewportFitter';
 
 const MIN_SCAN_INTERVAL_MS = 100;
+/** A scan forces a layout, so it waits this long at most for a page that is still adding elements. */
+const MAX_SCAN_DELAY_MS = 1000;
 const MAX_SCAN_INTERVAL_MS = 10_000;
 const BACKOFF_FACTOR = 4;
 
@@ -26,6 +28,7 @@ export function createStructureWatcher(onDocumentFound: (pageDocument: Document)
   let roots: SearchRoot[] = [document];
   let url = location.href;
   let elementCount = 0;
+  let changeTime = 0;
   let scanTime = 0;
   let scanIntervalMs = 0;
 
@@ -36,6 +39,7 @@ export function createStructureWatcher(onDocumentFound: (pageDocument: Document)
   function detectChanges(): void {
     const currentElementCount = countElements(roots);
     if (url !== location.href) fitter.resetWidth();
+    if (elementCount !== currentElementCount) changeTime = Date.now();
     if (url !== location.href || elementCount !== currentElementCount || fitter.hasPageTag()) requestScan();
     url = location.href;
     elementCount = currentElementCount;
@@ -47,7 +51,8 @@ export function createStructureWatcher(onDocumentFound: (pageDocument: Document)
     updateStructure: () => {
       if (document.readyState === 'loading') return false;
       detectChanges();
-      if (Date.now() - scanTime < scanIntervalMs) return false;
+      const isChanging = Date.now() - changeTime < MIN_SCAN_INTERVAL_MS;
+      if (Date.now() - scanTime < (isChanging ? MAX_SCAN_DELAY_MS : scanIntervalMs)) return false;
 
       roots = findSearchRoots(document);
       for (const root of roots) onDocumentFound(root.ownerDocument ?? root);

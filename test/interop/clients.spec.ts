@@ -53,9 +53,9 @@ const test = baseTest.extend<Fixtures, { clients: InteropClient[] }>({
   },
 });
 
-async function expectLoggedInScreen(client: InteropClient, viewer: ChromiumViewer, { readySelector }) {
+async function expectLoggedInScreen(client: InteropClient, viewer: ChromiumViewer, { readyText }) {
   await expect(async () => expect(await client.isLoggedIn(viewer.page)).toBe(true)).toPass();
-  await expect(viewer.page.locator(readySelector)).toBeVisible();
+  await expect(viewer.page.getByText(readyText, { exact: true })).toBeVisible();
   await expectNotice(viewer, null);
 }
 

@@ -25,10 +25,12 @@ export type PageChannel = {
   attachDriver: (driver: WebViewDriver | null) => void;
   /** Whether events belong to the document of the last `loadUrl` or its successors. */
   isPageCurrent: () => boolean;
+  /** Whether a web view is attached that has loaded nothing yet. */
+  isUnused: () => boolean;
   /** Ignores the displayed page from now on. Pending commands resolve to null. */
   abandonPage: () => void;
   /**
-   * Replaces the page with an empty document of the system's origin. Every load starts with it: both
+   * Replaces the page with an empty document of the system's origin. It separates two loads: both
    * platforms ignore a URL that equals the current one, and keep the document if only the fragment differs.
    */
   loadBootstrapDocument: () => Promise<void>;
@@ -54,6 +56,7 @@ export function createPageChannel(systemOrigin: string): PageChannel {
   let driver: WebViewDriver | null = null;
   let pendingBootstrap: { title: string; resolve: () => void } | null = null;
   let isPageCurrent = false;
+  let hasStartedLoad = false;
 
   function sendPendingBootstrap(): void {
     if (!pendingBootstrap) return;
@@ -71,6 +74,7 @@ export function createPageChannel(systemOrigin: string): PageChannel {
     pageScript,
     abandonPage,
     isPageCurrent: () => isPageCurrent,
+    isUnused: () => driver !== null && !hasStartedLoad,
     attachDriver: (newDriver) => {
       driver = newDriver;
       sendPendingBootstrap();
@@ -78,11 +82,13 @@ export function createPageChannel(systemOrigin: string): PageChannel {
     loadBootstrapDocument: () =>
       new Promise((resolve) => {
         abandonPage();
+        hasStartedLoad = true;
         pendingBootstrap = { title: createId(), resolve };
         sendPendingBootstrap();
       }),
     loadUrl: (url) => {
       isPageCurrent = true;
+      hasStartedLoad = true;
       driver?.loadUrl(url);
     },
     injectPageScript: () => driver?.runScript(pageScript),

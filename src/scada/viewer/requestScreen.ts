@@ -46,9 +46,9 @@ async function answerChallenge(request: ScreenRequest, challengeUrl: string): Pr
   if (!request.typedCredentials) dispatchEvent({ type: 'login_status_changed', loginStatus: 'logged_in' });
 }
 
-/** Loads the bootstrap document, answers the HTTP challenge of `challengeUrl` if given, and loads the screen. */
+/** Removes the previous page, answers the HTTP challenge of `challengeUrl` if given, and loads the screen. */
 export async function requestScreen(request: ScreenRequest, challengeUrl: string | null): Promise<void> {
-  await request.channel.loadBootstrapDocument();
+  if (challengeUrl || !request.channel.isUnused()) await request.channel.loadBootstrapDocument();
   if (challengeUrl) await answerChallenge(request, challengeUrl);
   if (!request.signal.aborted) request.channel.loadUrl(request.url);
 }

@@ -4,8 +4,8 @@ import type { SystemAddress } from '@/store/schemas/system';
 
 import type { Account } from '../../../dev/fixtures/accounts';
 
-/** `readySelector` is a Playwright selector that is visible on this screen only. */
-type InteropScreen = { path: string; readySelector: string };
+/** `readyText` is the whole text of an element that is visible on this screen only. */
+type InteropScreen = { path: string; readyText: string };
 
 export type InteropClient = {
   name: string;

@@ -101,8 +101,8 @@ export async function createFuxaClient(server: ServerProcess, loginMode: LoginMo
     authentication: 'form',
     isResponsive: false,
     screens: [
-      { path: 'home?viewName=DashboardView', readySelector: 'svg text:text-is("My Dashboard")' },
-      { path: 'home?viewName=MainView', readySelector: 'svg text:text-is("My SCADA")' },
+      { path: 'home?viewName=DashboardView', readyText: 'My Dashboard' },
+      { path: 'home?viewName=MainView', readyText: 'My SCADA' },
     ],
     getSubmissionCount: () => countLogins() - setupLoginCount,
     isLoggedIn: (page) => page.evaluate(hasSession, ACCOUNT.username),

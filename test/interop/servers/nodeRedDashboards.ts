@@ -30,8 +30,8 @@ export async function createDashboard2Client(server: ServerProcess): Promise<Int
     name: 'Node-RED Dashboard 2',
     isResponsive: true,
     screens: [
-      { path: 'dashboard/boiler', readySelector: ':text-is("Steam pressure")' },
-      { path: 'dashboard/filler', readySelector: ':text-is("Bottles per hour")' },
+      { path: 'dashboard/boiler', readyText: 'Steam pressure' },
+      { path: 'dashboard/filler', readyText: 'Bottles per hour' },
     ],
     // The widgets arrive over the socket, so a shell from the service worker has none.
     isLoggedIn: (page) => page.locator('.nrdb-ui-widget').first().isVisible(),
@@ -49,8 +49,8 @@ export async function createDashboard1Client(server: ServerProcess): Promise<Int
     name: 'Node-RED Dashboard 1',
     isResponsive: false,
     screens: [
-      { path: 'ui/#!/1', readySelector: ':text-is("Steam pressure")' },
-      { path: 'ui/#!/2', readySelector: ':text-is("Bottles per hour")' },
+      { path: 'ui/#!/1', readyText: 'Steam pressure' },
+      { path: 'ui/#!/2', readyText: 'Bottles per hour' },
     ],
     isLoggedIn: (page) => page.locator('md-card').first().isVisible(),
   };

@@ -24,8 +24,8 @@ export async function createEditorClient(server: ServerProcess): Promise<Interop
     authentication: 'form',
     isResponsive: false,
     screens: [
-      { path: '#flow/boiler', readySelector: '.red-ui-flow-node-label-text:text-is("Read boiler PLC")' },
-      { path: '#flow/filler', readySelector: '.red-ui-flow-node-label-text:text-is("Count bottles")' },
+      { path: '#flow/boiler', readyText: 'Read boiler PLC' },
+      { path: '#flow/filler', readyText: 'Count bottles' },
     ],
     getSubmissionCount: () =>
       server.countRequests(({ method, url }) => method === 'POST' && url.endsWith('/auth/token')),
