@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Server from 'lucide-react-native/icons/server';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -22,7 +22,12 @@ import { ShowBarsButton } from './ShowBarsButton';
 import { ViewerHeader } from './ViewerHeader';
 import { WebContentFrame } from './WebContentFrame';
 
-export function Viewer({ system, request }: { system: System; request: ViewerParams }): ReactNode {
+/** Leaves time for a command that the user gave just before closing the Viewer. */
+const UNLOAD_DELAY_MS = 3000;
+
+type ViewerProps = { system: System; request: ViewerParams; isOpen: boolean };
+
+export function Viewer({ system, request, isOpen }: ViewerProps): ReactNode {
   const navigation = useNavigation();
   const { showActionSheet } = useDialogs();
   const { t } = useLocale();
@@ -33,6 +38,13 @@ export function Viewer({ system, request }: { system: System; request: ViewerPar
   const [hiddenBarsRequestId, setHiddenBarsRequestId] = useState<string | null>(null);
   const areBarsHidden = hiddenBarsRequestId === request.requestId && viewer.display.type !== 'error';
   const hasToolbar = !areBarsHidden && !isLandscape;
+
+  // A closed page would keep polling, sounding alarms and opening dialogs, and would delay the next screen.
+  useEffect(() => {
+    if (isOpen) return undefined;
+    const timer = setTimeout(viewer.session.unloadPage, UNLOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, viewer.session]);
 
   function showMenu(): void {
     showActionSheet({

@@ -25,8 +25,8 @@ export type PageChannel = {
   attachDriver: (driver: WebViewDriver | null) => void;
   /** Whether events belong to the document of the last `loadUrl` or its successors. */
   isPageCurrent: () => boolean;
-  /** Whether a web view is attached that has loaded nothing yet. */
-  isUnused: () => boolean;
+  /** Whether a web view is attached that is new or shows the bootstrap document. */
+  isEmpty: () => boolean;
   /** Ignores the displayed page from now on. Pending commands resolve to null. */
   abandonPage: () => void;
   /**
@@ -56,7 +56,7 @@ export function createPageChannel(systemOrigin: string): PageChannel {
   let driver: WebViewDriver | null = null;
   let pendingBootstrap: { title: string; resolve: () => void } | null = null;
   let isPageCurrent = false;
-  let hasStartedLoad = false;
+  let isEmpty = true;
 
   function sendPendingBootstrap(): void {
     if (!pendingBootstrap) return;
@@ -74,7 +74,7 @@ export function createPageChannel(systemOrigin: string): PageChannel {
     pageScript,
     abandonPage,
     isPageCurrent: () => isPageCurrent,
-    isUnused: () => driver !== null && !hasStartedLoad,
+    isEmpty: () => driver !== null && isEmpty,
     attachDriver: (newDriver) => {
       driver = newDriver;
       sendPendingBootstrap();
@@ -82,13 +82,13 @@ export function createPageChannel(systemOrigin: string): PageChannel {
     loadBootstrapDocument: () =>
       new Promise((resolve) => {
         abandonPage();
-        hasStartedLoad = true;
+        isEmpty = false;
         pendingBootstrap = { title: createId(), resolve };
         sendPendingBootstrap();
       }),
     loadUrl: (url) => {
       isPageCurrent = true;
-      hasStartedLoad = true;
+      isEmpty = false;
       driver?.loadUrl(url);
     },
     injectPageScript: () => driver?.runScript(pageScript),
@@ -115,6 +115,7 @@ export function createPageChannel(systemOrigin: string): PageChannel {
 
       const { report } = message;
       if (report.title === pendingBootstrap?.title && report.readyState === 'complete') {
+        isEmpty = true;
         pendingBootstrap.resolve();
         pendingBootstrap = null;
       }

@@ -48,7 +48,7 @@ async function answerChallenge(request: ScreenRequest, challengeUrl: string): Pr
 
 /** Removes the previous page, answers the HTTP challenge of `challengeUrl` if given, and loads the screen. */
 export async function requestScreen(request: ScreenRequest, challengeUrl: string | null): Promise<void> {
-  if (challengeUrl || !request.channel.isUnused()) await request.channel.loadBootstrapDocument();
+  if (challengeUrl || !request.channel.isEmpty()) await request.channel.loadBootstrapDocument();
   if (challengeUrl) await answerChallenge(request, challengeUrl);
   if (!request.signal.aborted) request.channel.loadUrl(request.url);
 }

@@ -43,6 +43,8 @@ export type ViewerSession = WebViewDelegate & {
   /** Answers the HTTP challenge with credentials that are not stored. */
   logInWith: (typedCredentials: Credentials) => void;
   setVisible: (isVisible: boolean) => void;
+  /** Unloads the page and keeps the session. A running login is not interrupted. */
+  unloadPage: () => void;
   /** Reports each URL that the page wants to open in another app. */
   subscribeToExternalUrls: Emitter<string>['subscribe'];
   disposeSession: () => void;
@@ -197,6 +199,12 @@ export function createViewerSession({ store, login, http, network }: ViewerSessi
       isVisible = isNowVisible;
       staleDetector.handleVisibilityChange();
       if (state$.peek().failure === 'crashed') recoverFromCrash();
+    },
+    unloadPage: () => {
+      if (!load || state$.peek().loginStatus === 'logging_in') return;
+      abortLoad();
+      dispatchEvent({ type: 'contact_changed', contact: 'lost', lastContactAt: null });
+      void channel.loadBootstrapDocument();
     },
     disposeSession: () => {
       abortLoad();

@@ -36,5 +36,5 @@ export function ViewerScreen({ route: { params }, navigation }: TabRouteProps<'V
   }, [isOpen, system, navigation]);
 
   if (!system || (!isOpen && expiredRequestId === params.requestId)) return null;
-  return <Viewer key={system.profileId} system={system} request={{ ...params, path }} />;
+  return <Viewer key={system.profileId} system={system} request={{ ...params, path }} isOpen={isOpen} />;
 }

@@ -162,3 +162,22 @@ test.each([
 
   expect(session.shouldStartLoad(url)).toBe(expected);
 });
+
+test('the screen after unloadPage opens without a new login', async () => {
+  const { session, site } = await openTestSession();
+  session.unloadPage();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await session.openPath();
+
+  expect(session.getDisplay()).toEqual(PAGE_DISPLAY);
+  expect(site.submissions).toHaveLength(1);
+});
+
+test('an unloaded page is not displayed as a live page', async () => {
+  const { session } = await openTestSession();
+
+  session.unloadPage();
+
+  expect(session.getDisplay().type).toBe('stale');
+});
