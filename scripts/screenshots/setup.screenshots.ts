@@ -32,7 +32,7 @@ test('export and import', { tag: '@main' }, async ({ page, preview, t, captureSc
 
   await preview.pressControl(t('systems.httpWarning.confirm'));
   await preview.pressControl(t('setup.result.enterLogin'));
-  await preview.fillField(t('systems.editor.password'), OPERATOR_ACCOUNT.password);
+  await preview.fillField(t('common.password'), OPERATOR_ACCOUNT.password);
   await preview.pressControl(t('common.save'));
   await preview.waitForText(t('setup.result.loginSaved'));
   await captureScreenshot('setup-import-logins');

@@ -15,7 +15,7 @@ test('linking', { tag: '@main' }, async ({ page, preview, t, captureScreenshot }
   await preview.getControl(t('linking.code.confirm')).click({ trial: true });
   await captureScreenshot('linking-verification-code');
   await preview.pressControl(t('linking.code.confirm'));
-  await preview.fillField(t('linking.credentials.password'), OPERATOR_ACCOUNT.password);
+  await preview.fillField(t('common.password'), OPERATOR_ACCOUNT.password);
   await captureScreenshot('linking-credentials');
 
   await page.evaluate(() => (fakes.biometrics.promptResult = 'canceled'));
@@ -31,7 +31,7 @@ test('linking', { tag: '@main' }, async ({ page, preview, t, captureScreenshot }
 test('linking problems', async ({ page, preview, t, captureScreenshot }) => {
   async function submitWrongPassword(): Promise<void> {
     await preview.pressControl(t('linking.code.confirm'));
-    await preview.fillField(t('linking.credentials.password'), 'wrong');
+    await preview.fillField(t('common.password'), 'wrong');
     await preview.pressControl(t('linking.credentials.submit.fingerprint'));
   }
 

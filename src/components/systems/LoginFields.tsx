@@ -23,7 +23,7 @@ export function LoginFields({ form, focusesPassword }: { form: SystemForm; focus
       <View style={styles.row}>
         <FormTextField
           {...form.getFieldProps('username', 'password')}
-          label={t('systems.editor.username')}
+          label={t('common.username')}
           kind="identifier"
           autoComplete="off"
           style={fieldStyle}
@@ -31,7 +31,7 @@ export function LoginFields({ form, focusesPassword }: { form: SystemForm; focus
         <FormTextField
           control={form.control}
           name="password"
-          label={t('systems.editor.password')}
+          label={t('common.password')}
           placeholder={state === 'kept' ? STORED_PASSWORD_PLACEHOLDER : undefined}
           kind="password"
           autoComplete="off"

@@ -35,7 +35,7 @@ export function HttpLoginForm({ initialUsername, onSubmit, onClose }: HttpLoginF
       <FormTextField
         control={control}
         name="username"
-        label={t('viewer.manualLogin.username')}
+        label={t('common.username')}
         kind="identifier"
         returnKeyType="next"
         submitBehavior="submit"
@@ -44,7 +44,7 @@ export function HttpLoginForm({ initialUsername, onSubmit, onClose }: HttpLoginF
       <FormTextField
         control={control}
         name="password"
-        label={t('viewer.manualLogin.password')}
+        label={t('common.password')}
         kind="password"
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}

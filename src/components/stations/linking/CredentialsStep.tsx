@@ -76,7 +76,7 @@ export function CredentialsStep(props: CredentialsStepProps): ReactNode {
         <FormTextField
           control={control}
           name="accountName"
-          label={t('linking.credentials.username')}
+          label={t('common.username')}
           kind="identifier"
           autoComplete="username"
           returnKeyType="next"
@@ -86,7 +86,7 @@ export function CredentialsStep(props: CredentialsStepProps): ReactNode {
         <FormTextField
           control={control}
           name="password"
-          label={t('linking.credentials.password')}
+          label={t('common.password')}
           kind="password"
           autoComplete="current-password"
           autoFocus={initialAccountName !== ''}
