@@ -37,6 +37,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each rendered test file, which slows its tests and its exit.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...commonOptions,
