@@ -52,9 +52,12 @@ test('goBack returns to the screen before a link', async ({ site, viewer }) => {
   await expectScreen(viewer);
 });
 
-test('history.back() on the first screen loads that screen again', async ({ site, viewer }) => {
+test('history.back() into the bootstrap document loads the screen again', async ({ site, viewer }) => {
   site.screenHtml = '<button onclick="history.back()">Previous</button>';
+  viewer.openPath('screens/filler');
+  await expectScreen(viewer, 'screens/filler');
   viewer.openPath(SCREEN_PATH);
+  await expectScreen(viewer);
 
   await viewer.page.getByText('Previous').tap();
 
