@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { CredentialFields } from '@/components/ui/CredentialFields';
 import { useLocale } from '@/contexts/LocaleContext';
 import type { Credentials } from '@/scada/viewer/pageProtocol';
 
@@ -18,37 +18,21 @@ type HttpLoginFormProps = {
 /** A web view has no dialog of its own for Basic and Digest. */
 export function HttpLoginForm({ initialUsername, onSubmit, onClose }: HttpLoginFormProps): ReactNode {
   const { t } = useLocale();
-  const { control, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     defaultValues: { username: initialUsername, password: '' },
     resolver: zodResolver(
       z.object({ username: z.string().trim(), password: z.string().min(1, t('viewer.manualLogin.passwordRequired')) }),
     ),
   });
 
-  const submitForm = handleSubmit((credentials) => {
+  const submitForm = form.handleSubmit((credentials) => {
     onClose();
     onSubmit(credentials);
   });
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="username"
-        label={t('common.username')}
-        kind="identifier"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('common.password')}
-        kind="password"
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <CredentialFields form={form} usernameField="username" passwordField="password" onSubmit={submitForm} />
       <ButtonRow>
         <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
         <Button label={t('viewer.manualLogin.submit')} onPress={submitForm} />

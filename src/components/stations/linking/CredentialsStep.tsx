@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { CredentialFields } from '@/components/ui/CredentialFields';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useBiometricKind } from '@/contexts/BiometricKindContext';
 import { useLocale } from '@/contexts/LocaleContext';
@@ -37,14 +37,14 @@ export function CredentialsStep(props: CredentialsStepProps): ReactNode {
   const { progress, stationName, initialAccountName, isPrompting, promptFailure, onSubmit } = props;
   const { biometricKind, biometricIcon } = useBiometricKind();
   const { t } = useLocale();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(createCredentialsSchema(t)),
     defaultValues: { accountName: initialAccountName, password: '' },
   });
   const failureSection = promptFailure && PROMPT_FAILURE_SECTIONS[promptFailure];
-  useDiscardGuard(formState.isDirty);
+  useDiscardGuard(form.formState.isDirty);
 
-  const submitForm = handleSubmit((credentials) => {
+  const submitForm = form.handleSubmit((credentials) => {
     Keyboard.dismiss();
     onSubmit(credentials);
   });
@@ -73,25 +73,12 @@ export function CredentialsStep(props: CredentialsStepProps): ReactNode {
             message={t(`linking.biometrics.${failureSection}.message.${biometricKind}`)}
           />
         )}
-        <FormTextField
-          control={control}
-          name="accountName"
-          label={t('common.username')}
-          kind="identifier"
-          autoComplete="username"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
-        />
-        <FormTextField
-          control={control}
-          name="password"
-          label={t('common.password')}
-          kind="password"
-          autoComplete="current-password"
-          autoFocus={initialAccountName !== ''}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
+        <CredentialFields
+          form={form}
+          usernameField="accountName"
+          passwordField="password"
+          focusesPassword={initialAccountName !== ''}
+          onSubmit={submitForm}
         />
       </ScrollContent>
     </LinkingFrame>
