@@ -6,8 +6,8 @@ import { renderApp } from './renderApp';
 
 export const BOILER = createBookmark({ id: 'boiler' });
 export const FILLER = createBookmark({ id: 'filler', title: 'Filling line 1', path: 'screens/filler' });
-export const SHIFT = createBookmark({ id: 'shift', title: 'Shift output', path: 'kpi/shift' });
-export const ENERGY = createBookmark({ id: 'energy', title: 'Energy per batch', path: 'kpi/energy' });
+const SHIFT = createBookmark({ id: 'shift', title: 'Shift output', path: 'kpi/shift' });
+const ENERGY = createBookmark({ id: 'energy', title: 'Energy per batch', path: 'kpi/energy' });
 export const BOOKMARKS = [BOILER, FILLER, SHIFT, ENERGY];
 
 export async function advanceTime(durationMs) {

@@ -38,12 +38,19 @@ test('rotation does not reload the page', async () => {
   expect(services.site.requestedUrls).toHaveLength(1);
 });
 
-test('a stale page receives no touches and has the offline banner', async () => {
+test('a stale page has the offline banner', async () => {
   const { services } = await renderViewer();
 
   await act(async () => services.network.setOnline(false));
 
   expect(screen.getByRole('alert', { name: /Last contact \d/ })).toBeOnTheScreen();
+});
+
+test('a stale page receives no touches', async () => {
+  const { services } = await renderViewer();
+
+  await act(async () => services.network.setOnline(false));
+
   expect(screen.getByTestId('web-content', { includeHiddenElements: true })).toHaveStyle({ pointerEvents: 'none' });
 });
 
